@@ -1,0 +1,12 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const projectFor = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/test', '<rootDir>/dev/platform'],
+  testMatch: ['**/*.test.js', '**/*.test.jsx'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.js'],
+  transformIgnorePatterns,
+});
+
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 60_000 };

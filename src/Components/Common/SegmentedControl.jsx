@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { lips, radii, space, tones } from '@/theme';
+
+import { AppText } from './AppText';
+import { Key } from './Key';
+
+/** One choice among a few `options`, each `{ value, title }`. */
+export function SegmentedControl({ label, options, value, onChange, style }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.row, style]}>
+      {options.map((option) => {
+        const tone = option.value === value ? 'picked' : 'plain';
+        return (
+          <Key
+            key={option.value}
+            role="radio"
+            label={option.title}
+            aria-checked={option.value === value}
+            tone={tone}
+            lip={lips.small}
+            radius={radii.small}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+            faceStyle={styles.face}
+          >
+            <AppText variant="supportBold" color={tones[tone].ink} centered>
+              {option.title}
+            </AppText>
+          </Key>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm },
+  segment: { flexGrow: 1, flexShrink: 1 },
+  face: { paddingHorizontal: space.sm },
+});
