@@ -1,0 +1,9 @@
+/**
+ * What `figureFaults` knows about each kind. The app never imports this file.
+ *
+ * - `fields`: the kind's own fields, as an object of zod schemas.
+ * - `faults(figure, { measure, width, compact })`, optional: messages about its mathematics.
+ * - `layout(figure, { measure, width, compact })`, optional: its Drawing, which is then checked.
+ *   A Drawing may list what did not fit in its own `faults`.
+ */
+export const checkedKinds = {};
