@@ -1,3 +1,4 @@
+import babelParser from '@babel/eslint-parser';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
@@ -92,6 +93,16 @@ export default defineConfig([
     rules: {
       ...forbidImports(standIns, lessonSources, impure),
       'no-restricted-properties': ['error', ...missingOnHermes, ...clockAndChance],
+    },
+  },
+  {
+    files: ['server/**/*.js'],
+    languageOptions: {
+      parser: babelParser,
+      parserOptions: {
+        requireConfigFile: false,
+        babelOptions: { configFile: false, parserOpts: { plugins: ['decorators-legacy'] } },
+      },
     },
   },
   { files: ['{content,server/src}/**/*.js'], ignores: tests, rules: forbidImports(standIns) },

@@ -1,0 +1,3 @@
+import { register } from 'node:module';
+
+register('./compileDecorators.js', import.meta.url);
