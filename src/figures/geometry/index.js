@@ -1,0 +1,2 @@
+export * from './construct.js';
+export * from './measureFigure.js';
