@@ -1,0 +1,54 @@
+import { StyleSheet, Text, View, useWindowDimensions } from 'react-native';
+
+import { textStyles } from '@/theme';
+import { splitWords } from '@/typeset/splitProse';
+
+import { MathWord } from './MathWord';
+import { useSpoken } from './spoken';
+import { useTypesetter } from './typesetter';
+
+/**
+ * Phones set a view inside Text off the baseline, so a sentence with math is a wrapping row of
+ * words, which a screen reader hears as one.
+ */
+export function MathParagraph({ text, variant, color, bold, centered, style, ...props }) {
+  const typesetter = useTypesetter();
+  const spoken = useSpoken();
+  const { width, fontScale } = useWindowDimensions();
+  const textStyle = [variants[variant], { color }];
+  const setting = { em: textStyles[variant].fontSize * fontScale, color, bold, textStyle };
+
+  const words = splitWords(text).map(({ before, tex, after }, index) => {
+    const formula = tex && typesetter?.tryTypeset(tex);
+    if (!formula) {
+      return (
+        <Text key={index} style={textStyle}>
+          {before + tex + after}
+        </Text>
+      );
+    }
+    // The key makes a formula measure its room again whenever that may have changed.
+    const key = [index, tex, width, fontScale].join();
+    return <MathWord key={key} before={before} formula={formula} after={after} {...setting} />;
+  });
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={spoken(text)}
+      style={[styles.words, centered && styles.centered, !typesetter && styles.waiting, style]}
+      {...props}
+    >
+      {words}
+    </View>
+  );
+}
+
+const variants = StyleSheet.create(textStyles);
+
+const styles = StyleSheet.create({
+  words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', maxWidth: '100%' },
+  centered: { justifyContent: 'center' },
+  waiting: { opacity: 0 },
+});
