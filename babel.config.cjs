@@ -8,5 +8,10 @@ const alias = {
 
 module.exports = (api) => {
   api.cache(true);
-  return { presets: ['babel-preset-expo'], plugins: [['module-resolver', { alias }]] };
+  return {
+    presets: ['babel-preset-expo'],
+    plugins: [['module-resolver', { alias }]],
+    // Metro handles import() itself. Jest runs CommonJS and cannot.
+    env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+  };
 };

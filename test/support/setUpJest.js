@@ -13,5 +13,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 setUpTests();
 
+// Phones have these, and React Native's Jest preset leaves them out.
+global.requestIdleCallback = (callback) => setTimeout(callback, 0);
+global.cancelIdleCallback = (handle) => clearTimeout(handle);
+
 // As in the app, icons are drawn only after their font has loaded.
 beforeAll(() => Ionicons.loadFont());
