@@ -1,0 +1,98 @@
+import { compile } from '../expression/compile.js';
+import { derivative } from '../expression/derivative.js';
+import { vanishesAt } from '../expression/rounding.js';
+import { isNumber } from '../expression/tree.js';
+
+const LARGEST_SLOPE_TREE = 300;
+/** Steps times parts of the tree: a long expression is searched more coarsely, never for longer. */
+const SEARCH_EFFORT = 40;
+const FEWEST_STEPS = 8;
+// An irrational offset keeps the grid from falling in step with a periodic curve.
+const GRID_OFFSET = Math.SQRT1_2;
+const BISECTIONS = 80;
+
+function gridOver([from, to], steps) {
+  const step = (to - from) / steps;
+  return Array.from({ length: steps + 6 }, (_, index) => from + (index - 3 + GRID_OFFSET) * step);
+}
+
+/** The root between two stops of opposite sign, or null when the sign changes by a jump. */
+function crossing(f, left, right) {
+  let [low, high] = [left.x, right.x];
+  if (low < 0 && high > 0 && f(0) === 0) return 0;
+  for (let count = 0; count < BISECTIONS; count += 1) {
+    const middle = (low + high) / 2;
+    if (middle === low || middle === high) break;
+    const value = f(middle);
+    if (value === 0) return middle;
+    if (value < 0 === left.y < 0) low = middle;
+    else high = middle;
+  }
+  const [atLow, atHigh] = [Math.abs(f(low)), Math.abs(f(high))];
+  if (!(atLow + atHigh < 0.1 * Math.abs(right.y - left.y))) return null;
+  return atLow < atHigh ? low : high;
+}
+
+/** How close to a break another point can be and still be told from it. */
+export const reachOf = (x, [from, to]) => 1e-11 * Math.abs(x) + 1e-15 * (to - from);
+
+function stopsFor(tree, f, range, { grid, turns, breaks }) {
+  const stopAt = (x, role) => {
+    const y = f(x);
+    return { x, role, y: y && vanishesAt(tree, x) ? 0 : y };
+  };
+  const aroundBreaks = breaks.flatMap(({ x, kind }) => {
+    const sides = [-1, 1].map((side) => stopAt(x + side * reachOf(x, range), 'side'));
+    const centre = kind === 'gap' ? { x, y: NaN } : stopAt(x, 'break');
+    return [centre, ...sides.filter(({ y }) => y !== 0)];
+  });
+  return [
+    ...aroundBreaks,
+    ...turns.map((x) => stopAt(x, 'turn')),
+    ...grid.map((x) => stopAt(x, 'grid')),
+  ].sort((a, b) => a.x - b.x);
+}
+
+/** Neighbouring stops that are all zero are one root, unless the curve lies along the axis. */
+function rootOfRun(run) {
+  const withRole = (role) => run.filter((stop) => stop.role === role);
+  if (withRole('grid').length > 1) return null;
+  return (withRole('break')[0] ?? withRole('turn')[0] ?? run[0]).x;
+}
+
+/**
+ * The isolated roots of a bound tree in and just around `range`, in order.
+ *
+ * A smooth curve has at most one root between turning points, and those are the roots of its slope,
+ * found the same way down to `depth`. So close roots and touching roots are not lost between steps.
+ * `breaks` are the places where the curve is not smooth.
+ */
+export function findRoots(tree, range, { steps, depth, breaks = [] }) {
+  if (isNumber(tree)) return [];
+
+  const f = compile(tree);
+  const slope = depth > 0 && derivative(tree);
+  const turns =
+    slope && slope.size <= LARGEST_SLOPE_TREE
+      ? findRoots(slope, range, { steps, depth: depth - 1, breaks })
+      : [];
+  const affordable = Math.max(FEWEST_STEPS, Math.round((steps * SEARCH_EFFORT) / tree.size));
+  const grid = gridOver(range, Math.min(steps, affordable));
+  const stops = stopsFor(tree, f, range, { grid, turns, breaks });
+
+  const roots = [];
+  let run = [];
+  stops.forEach((stop, index) => {
+    const next = stops[index + 1];
+    if (stop.y === 0) run.push(stop);
+    if (stop.y === 0 && next?.y !== 0) {
+      roots.push(rootOfRun(run));
+      run = [];
+    }
+    if (next && Math.sign(stop.y) * Math.sign(next.y) < 0) roots.push(crossing(f, stop, next));
+  });
+
+  const gaps = breaks.filter(({ kind }) => kind === 'gap');
+  const isGap = (x) => gaps.some((gap) => Math.abs(gap.x - x) <= reachOf(x, range));
+  return roots.filter((x) => x !== null && !isGap(x));
+}
