@@ -7,13 +7,29 @@ export const padded = ({ x, y, width, height }, margin) => ({
   height: height + 2 * margin,
 });
 
-export function overlapArea(first, second) {
-  const across =
-    Math.min(first.x + first.width, second.x + second.width) - Math.max(first.x, second.x);
-  const down =
-    Math.min(first.y + first.height, second.y + second.height) - Math.max(first.y, second.y);
-  return Math.max(0, across) * Math.max(0, down);
+export function intersection(first, second) {
+  const x = Math.max(first.x, second.x);
+  const y = Math.max(first.y, second.y);
+  const right = Math.min(first.x + first.width, second.x + second.width);
+  const bottom = Math.min(first.y + first.height, second.y + second.height);
+  return { x, y, width: Math.max(0, right - x), height: Math.max(0, bottom - y) };
 }
+
+export function overlapArea(first, second) {
+  const { width, height } = intersection(first, second);
+  return width * height;
+}
+
+/** The boxes, less any that overlaps one kept before it. */
+export function withoutOverlaps(boxes) {
+  const kept = [];
+  for (const box of boxes) {
+    if (kept.every((other) => overlapArea(box, other) === 0)) kept.push(box);
+  }
+  return kept;
+}
+
+export const bottomOf = (boxes) => Math.max(...boxes.map((box) => box.y + box.height));
 
 export const containsPoint = (box, [x, y]) =>
   x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;

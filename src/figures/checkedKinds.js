@@ -1,3 +1,7 @@
+import { barChart, boxPlot, dotPlot, histogram } from './charts/check.js';
+import { numberLine } from './numberLine/check.js';
+import { table } from './table/check.js';
+
 /**
  * What `figureFaults` knows about each kind. The app never imports this file.
  *
@@ -6,4 +10,11 @@
  * - `layout(figure, { measure, width, compact })`, optional: its Drawing, which is then checked.
  *   A Drawing may list what did not fit in its own `faults`.
  */
-export const checkedKinds = {};
+export const checkedKinds = {
+  numberLine,
+  table,
+  barChart,
+  histogram,
+  dotPlot,
+  boxPlot,
+};

@@ -7,6 +7,7 @@ export const SMALL_LABEL_SIZE = 12;
 export const SIDES = { above: [0, -1], below: [0, 1], left: [-1, 0], right: [1, 0], on: [0, 0] };
 
 const GAP = 5;
+const ROW_GAP = 6;
 const TURNS = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6, -6, 7, -7, 8].map(
   (sixteenths) => (sixteenths * Math.PI) / 8,
 );
@@ -29,21 +30,55 @@ function boxBeside({ width, height }, [x, y], toward, gap) {
 
 function unplaced(request, measure) {
   const { key, text, size = LABEL_SIZE, color = colors.ink, align = 'center' } = request;
-  const { bold, maxWidth, backdrop, upright } = request;
-  const { width, height, lines } = measure(text, size, { bold, maxWidth });
-  const extent = upright ? { width: height, height: width } : { width, height };
-  return { key, text, size, color, align, bold, backdrop, upright, lines, ...extent };
+  const { bold, maxWidth, backdrop } = request;
+  return {
+    key,
+    text,
+    size,
+    color,
+    align,
+    bold,
+    backdrop,
+    ...measure(text, size, { bold, maxWidth }),
+  };
 }
 
 /**
  * A label in a fixed place: centred on `anchor`, or beside it in the direction `toward`.
  * A request is `{ key, text, anchor, toward, gap, size, color, bold, maxWidth, align }`. A
- * `backdrop` colour hides what is under the label, and `upright` turns it to read upward.
+ * `backdrop` colour hides what is under the label.
  */
 export function fixedLabel(request, measure) {
   const { anchor, toward = SIDES.on, gap = GAP } = request;
   const label = unplaced(request, measure);
   return { ...label, ...boxBeside(label, anchor, toward, gap) };
+}
+
+/** Slides a row of labels apart, as little as it takes to part them and keep them in the width. */
+export function spreadAcross(labels, width) {
+  const centerOf = (label) => label.x + label.width / 2;
+  const pack = (group) => {
+    const span = group.reduce((total, label) => total + label.width + ROW_GAP, -ROW_GAP);
+    const middle = group.reduce((total, label) => total + centerOf(label), 0) / group.length;
+    let next = Math.max(0, Math.min(width - span, middle - span / 2));
+    return group.map((label) => {
+      const x = next;
+      next += label.width + ROW_GAP;
+      return { ...label, x };
+    });
+  };
+  const touches = (earlier, later) => {
+    const last = pack(earlier).at(-1);
+    return last.x + last.width + ROW_GAP > pack(later)[0].x;
+  };
+
+  const groups = [];
+  for (const label of [...labels].sort((first, second) => centerOf(first) - centerOf(second))) {
+    let group = [label];
+    while (groups.length > 0 && touches(groups.at(-1), group)) group = [...groups.pop(), ...group];
+    groups.push(group);
+  }
+  return groups.flatMap(pack);
 }
 
 /** Every place a label may go, the most wanted first. */

@@ -1,0 +1,41 @@
+import { Component } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText, Card } from '@/Components/Common';
+import { Prose } from '@/Components/Math';
+import { useTranslation } from '@/i18n';
+import { colors, radii, space } from '@/theme';
+
+function FigureInWords({ description }) {
+  const { t } = useTranslation();
+  return (
+    <Card tone="well" style={styles.words}>
+      <AppText variant="captionBold" color={colors.softInk}>
+        {t('figure.cannotDraw')}
+      </AppText>
+      <Prose text={description ?? ''} variant="support" />
+    </Card>
+  );
+}
+
+/** Shows a figure's description in its place if drawing it throws. */
+export class FigureBoundary extends Component {
+  state = { figure: this.props.figure, hasFailed: false };
+
+  static getDerivedStateFromProps({ figure }, state) {
+    return figure === state.figure ? null : { figure, hasFailed: false };
+  }
+
+  static getDerivedStateFromError() {
+    return { hasFailed: true };
+  }
+
+  render() {
+    const { figure, children } = this.props;
+    return this.state.hasFailed ? <FigureInWords description={figure.description} /> : children;
+  }
+}
+
+const styles = StyleSheet.create({
+  words: { alignSelf: 'stretch', borderRadius: radii.control, padding: space.md, gap: space.xs },
+});

@@ -1,0 +1,18 @@
+import { layoutBarChart } from '@/figures/charts/barChart';
+import { layoutBoxPlot } from '@/figures/charts/boxPlot';
+import { layoutDotPlot } from '@/figures/charts/dotPlot';
+import { layoutHistogram } from '@/figures/charts/histogram';
+import { layoutNumberLine } from '@/figures/numberLine/layout';
+
+import { drawnBy } from './drawnBy';
+import { Table } from './Table';
+
+/** The component for each kind. It is given `{ figure, width, compact, measure }`. */
+export const figureViews = {
+  numberLine: drawnBy(layoutNumberLine),
+  table: Table,
+  barChart: drawnBy(layoutBarChart),
+  histogram: drawnBy(layoutHistogram),
+  dotPlot: drawnBy(layoutDotPlot),
+  boxPlot: drawnBy(layoutBoxPlot),
+};

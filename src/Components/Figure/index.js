@@ -1,0 +1,3 @@
+export * from './Drawing';
+export * from './Figure';
+export * from './Plot';

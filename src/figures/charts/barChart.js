@@ -1,0 +1,57 @@
+import { layoutAxes } from '../plot/layoutAxes.js';
+import { NUMBER_STYLE } from '../scale.js';
+
+import { amountAxis, chartGrid, drawBars } from './bars.js';
+
+const BAR_SHARE = 0.64;
+const NUMBERS_WIDTH = 36;
+const LEAST_ROW = 26;
+
+export const barChartAxis = ({ y, bars }) =>
+  amountAxis(
+    y,
+    bars.map((bar) => bar.value),
+  );
+
+function categoryParts(figure, middleOf, maxWidth) {
+  const marks = figure.bars.map(({ label }, index) => ({ value: middleOf(index), text: label }));
+  const bars = figure.bars.map(({ value, highlight }, index) => ({
+    from: middleOf(index) - BAR_SHARE / 2,
+    to: middleOf(index) + BAR_SHARE / 2,
+    amount: value,
+    highlight,
+  }));
+  const range = [0, bars.length];
+  return { bars, axis: { title: figure.x?.title, range, marks, maxWidth, isCategories: true } };
+}
+
+function layoutUpright(figure, slot, options) {
+  const { bars, axis } = categoryParts(figure, (index) => index + 0.5, slot);
+  const headroom = figure.showValues ? 16 : 0;
+  const axes = { x: axis, y: barChartAxis(figure), headroom, gridSize: chartGrid(options.compact) };
+  return drawBars(bars, layoutAxes(axes, options), figure, options);
+}
+
+function layoutLevel(figure, options) {
+  const count = figure.bars.length;
+  const { bars, axis } = categoryParts(figure, (index) => count - index - 0.5, options.width / 3);
+  const heights = axis.marks.map(
+    ({ text }) => options.measure(text, NUMBER_STYLE.size, axis).height,
+  );
+  const row = Math.max(LEAST_ROW, ...heights.map((height) => height + 4));
+  const gridSize = (width) => ({
+    width: width - (figure.showValues ? 24 : 0),
+    height: count * row,
+  });
+  const plot = layoutAxes({ x: barChartAxis(figure), y: axis, gridSize }, options);
+  return drawBars(bars, plot, { ...figure, isLevel: true }, options);
+}
+
+/** Bars stand upright when their names fit underneath, and otherwise lie level. */
+export function layoutBarChart(figure, options) {
+  const slot = (options.width - NUMBERS_WIDTH) / figure.bars.length - 4;
+  const fits = figure.bars
+    .map(({ label }) => options.measure(label, NUMBER_STYLE.size, { maxWidth: slot }))
+    .every(({ width, lines }) => width <= slot && lines.length <= 2);
+  return fits ? layoutUpright(figure, slot, options) : layoutLevel(figure, options);
+}
