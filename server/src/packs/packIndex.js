@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 export const INDEX_FILE = 'index.json';
+export const PACK_FILE_NAME = /^\w[\w.-]{0,99}\.zip$/;
 
 /** Gives `{ [language]: { version, sizeBytes, sha256, file } }`, empty before the first publish. */
 export async function readPackIndex(directory) {

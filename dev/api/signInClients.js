@@ -1,0 +1,3 @@
+export const SIGN_IN_PATH = '/sign-in';
+
+export const clientIds = { web: 'gentle-slope-web', phone: 'gentle-slope-phone' };

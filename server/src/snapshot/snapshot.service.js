@@ -1,0 +1,31 @@
+import { Dependencies, HttpStatus, Injectable } from '@nestjs/common';
+import { signedOut } from '../auth/session.guard.js';
+import { Refusal } from '../common/refusal.js';
+import { SNAPSHOT_STORE } from '../storage/stores.js';
+
+const CONFLICTS = {
+  staleRevision: 'The backup has changed since the revision this upload builds on.',
+  newerSchema: 'The backup was made by a newer app.',
+};
+
+@Injectable()
+@Dependencies(SNAPSHOT_STORE)
+export class SnapshotService {
+  constructor(snapshots) {
+    this.snapshots = snapshots;
+  }
+
+  async find(accountId) {
+    const snapshot = await this.snapshots.find(accountId);
+    if (snapshot) return snapshot;
+    throw new Refusal(HttpStatus.NOT_FOUND, 'noSnapshot', 'This account has no backup.');
+  }
+
+  async save({ baseRevision, ...upload }) {
+    const receipt = { revision: baseRevision + 1, updatedAt: new Date() };
+    const outcome = await this.snapshots.save({ ...upload, ...receipt });
+    if (outcome === 'saved') return receipt;
+    if (outcome === 'noAccount') throw signedOut();
+    throw new Refusal(HttpStatus.CONFLICT, outcome, CONFLICTS[outcome]);
+  }
+}
