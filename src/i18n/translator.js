@@ -1,5 +1,7 @@
 import { I18n } from 'i18n-js';
 
+import { wholeMinutes } from '@/rules/studyTime';
+
 import en from './locales/en';
 
 const BYTES_PER_KB = 1000;
@@ -24,6 +26,11 @@ export function createTranslator(language) {
     formatNumber: (value) => numbers.format(value),
     formatPercent: (share) => percents.format(share),
     formatDate: (date, options) => new Intl.DateTimeFormat(language, options).format(date),
+    formatDuration(seconds) {
+      const total = wholeMinutes(seconds);
+      const parts = { hours: Math.floor(total / 60), minutes: total % 60 };
+      return t(parts.hours ? 'common.hoursAndMinutes' : 'common.minutes', parts);
+    },
     formatBytes: (bytes) =>
       bytes < BYTES_PER_MB
         ? t('download.kilobytes', { size: Math.ceil(bytes / BYTES_PER_KB) })

@@ -1,0 +1,11 @@
+import { insertRow } from './insertRow';
+
+export const findProfile = (sql) => sql.first('SELECT * FROM profile');
+
+export const insertProfile = (tx, profile) => insertRow(tx, 'profile', profile);
+
+export const addXp = (tx, xp, activeDate) =>
+  tx.run("UPDATE profile SET xp = xp + ?, lastActiveDate = max(?, coalesce(lastActiveDate, ''))", [
+    xp,
+    activeDate,
+  ]);

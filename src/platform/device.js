@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { fetch } from 'expo/fetch';
+
+async function sha256(bytes) {
+  const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
+  return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
+/** The parts of the platform that need no stand-in. */
+export const device = {
+  appVersion: Constants.expoConfig.version,
+  openDatabase: () => openDatabaseAsync('gentle-slope.db'),
+  settings: AsyncStorage,
+  fetch,
+  sha256,
+  now: () => Date.now(),
+  newId: randomUUID,
+  random: Math.random,
+};

@@ -1,0 +1,35 @@
+import { openDatabase } from '@/db/database';
+
+import { createApiClient } from './api/apiClient';
+import { createLedger } from './ledger';
+import { createLessonService } from './lessonService';
+import { createPackService } from './packs/packService';
+import { createPracticeService } from './practiceService';
+import { createProfileService } from './profileService';
+import { createProgressService } from './progressService';
+import { createStudyClock } from './studyClock';
+
+/** Opens the device's data and wires every service to the platform it is handed. */
+export async function createServices(platform) {
+  const db = await openDatabase(await platform.openDatabase());
+  const client = createApiClient(platform);
+  const packs = createPackService({ db, platform, client });
+  await packs.openInstalled();
+
+  const ledger = createLedger({ platform, packs });
+  const shared = { db, platform, client, packs, ledger };
+
+  return {
+    now: platform.now,
+    newId: platform.newId,
+    random: platform.random,
+    onDataChanged: db.onCommit,
+    onRecorded: ledger.onRecorded,
+    packs,
+    profile: createProfileService(shared),
+    lessons: createLessonService(shared),
+    practice: createPracticeService(shared),
+    progress: createProgressService(shared),
+    studyClock: createStudyClock(shared),
+  };
+}

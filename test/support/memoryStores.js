@@ -1,0 +1,29 @@
+export function createMemoryFiles() {
+  const contents = new Map();
+  return {
+    list: async () => [...contents.keys()],
+    size: async (name) => contents.get(name)?.length ?? 0,
+    freeBytes: async () => 1e9,
+    async read(name) {
+      if (!contents.has(name)) throw new Error(`There is no file called ${name}.`);
+      return new Uint8Array(contents.get(name));
+    },
+    async append(name, bytes) {
+      contents.set(name, Buffer.concat([contents.get(name) ?? Buffer.alloc(0), bytes]));
+    },
+    async remove(name) {
+      contents.delete(name);
+    },
+  };
+}
+
+export function createMemorySettings() {
+  const items = new Map();
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    getAllKeys: async () => [...items.keys()],
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+    clear: async () => items.clear(),
+  };
+}
