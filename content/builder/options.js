@@ -15,6 +15,8 @@ const optionOf = (content) =>
     : { text: toProse(content) };
 const wrongOption = ([content, why]) => ({ ...optionOf(content), whyWrong: toProse(why) });
 
+export const isOneOfFour = ({ type }) => type === 'mcq' || type === 'numericChoice';
+
 export const appearanceOf = ({ text, figure }) => JSON.stringify(inEnglish([text, figure]));
 
 export function numberIn(text) {

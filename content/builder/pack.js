@@ -1,6 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 
 import { PACK_FORMAT, SOURCE_LANGUAGE, entryNames, sectionNames } from '../../src/course/format.js';
+import { openPack } from '../../src/course/openPack.js';
 import { toProse } from '../kit/prose.js';
 import { skills, unitIds } from '../outline.js';
 import { encode, mapValues, sha256 } from './encode.js';
@@ -104,3 +105,7 @@ export function zipSections(sections) {
     );
   return zipSync(mapValues(sections, zipSection), { level: 0, mtime: FIXED_DATE });
 }
+
+/** The lessons as the app would read them from a pack. */
+export const courseOf = (lessons, options) =>
+  openPack(zipSections(packSections(lessons, options).sections));

@@ -61,7 +61,6 @@ const workedStep = z.strictObject({
   math: formulas.optional(),
   figure: figure.nullish(),
   calculator: z.looseObject({}).optional(),
-  where: premises.where,
 });
 
 /** What a lesson file exports. */

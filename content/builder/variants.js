@@ -2,7 +2,7 @@ import { seededRandom } from '../../src/rules/random.js';
 import { Redraw, createDraw } from '../kit/draw.js';
 import { toProse } from '../kit/prose.js';
 import { mathematicsOf, sha256 } from './encode.js';
-import { appearanceOf, layOutAnswer } from './options.js';
+import { appearanceOf, isOneOfFour, layOutAnswer } from './options.js';
 import { draftSchemas, requireShape } from './schemas.js';
 
 export const MAX_VARIANTS = 10;
@@ -37,8 +37,7 @@ function drawVariant(template, attempt) {
 
 /** Other wrong options, or another order, do not make another question. */
 function identityOf({ type, prompt, figure, options, answer }) {
-  const isOneOfFour = type === 'mcq' || type === 'numericChoice';
-  const telling = isOneOfFour ? options.filter(({ id }) => id === answer[0]) : options;
+  const telling = isOneOfFour({ type }) ? options.filter(({ id }) => id === answer[0]) : options;
   return [appearanceOf({ text: prompt, figure }), ...telling.map(appearanceOf).sort()].join();
 }
 

@@ -1,0 +1,27 @@
+import { seededRandom, shuffled } from '../../src/rules/random.js';
+
+const blindOption = ({ whyWrong, ...shown }) => shown;
+
+function blindQuestion({ answer, traps, hints, solutionSteps, options, ...shown }) {
+  return { ...shown, options: options.map(blindOption) };
+}
+
+/**
+ * A course as a proofreader reads it. `variantsOf(templateId)` says how many variants to keep.
+ * `blind` keeps only what a student sees before answering.
+ */
+export function readableCourse(course, { titles, variantsOf = () => Infinity, blind = false }) {
+  function sampleOf(templateId) {
+    const variants = shuffled(course.variants(templateId), seededRandom(templateId));
+    return variants.slice(0, variantsOf(templateId));
+  }
+
+  const lessons = course.catalogue.lessons.map(({ id }) => {
+    const { unitId, skillId, needs, story, worked, review, templateIds } = course.lesson(id);
+    const questionIds = templateIds.flatMap(sampleOf).map((question) => question.id);
+    const teaching = blind ? {} : { story, worked, review };
+    return { id, unitId, skillId, needs, title: titles[id], ...teaching, questionIds };
+  });
+  const questions = lessons.flatMap((lesson) => lesson.questionIds).map(course.question);
+  return { lessons, questions: blind ? questions.map(blindQuestion) : questions };
+}
