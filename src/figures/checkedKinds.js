@@ -1,5 +1,6 @@
 import { barChart, boxPlot, dotPlot, histogram } from './charts/check.js';
 import { numberLine } from './numberLine/check.js';
+import { scene } from './scene/check.js';
 import { table } from './table/check.js';
 
 /**
@@ -17,4 +18,5 @@ export const checkedKinds = {
   histogram,
   dotPlot,
   boxPlot,
+  scene,
 };

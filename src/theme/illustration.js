@@ -67,7 +67,9 @@ export const paint = {
   floor: '#ebc99c',
   shallows: '#b5e0ea',
   deepWater: '#72b8d6',
-  night: '#5a5c94',
-  nightShade: '#484a7e',
-  nightGlow: '#8c89bb',
+  frostedPine: '#a3cbc4',
+  night: '#7473a8',
+  dusk: '#8886b9',
+  nightGlow: '#9c99c9',
+  moonlit: '#c9c3e0',
 };

@@ -5,12 +5,14 @@ import { layoutHistogram } from '@/figures/charts/histogram';
 import { layoutNumberLine } from '@/figures/numberLine/layout';
 
 import { drawnBy } from './drawnBy';
+import { SceneFigure } from './SceneFigure';
 import { Table } from './Table';
 
 /** The component for each kind. It is given `{ figure, width, compact, measure }`. */
 export const figureViews = {
   numberLine: drawnBy(layoutNumberLine),
   table: Table,
+  scene: SceneFigure,
   barChart: drawnBy(layoutBarChart),
   histogram: drawnBy(layoutHistogram),
   dotPlot: drawnBy(layoutDotPlot),

@@ -1,5 +1,7 @@
 import { paint } from '../../theme/index.js';
 
+import { compose, matrixOf } from './matrix.js';
+
 /*
  * A picture is an object of named parts, painted in order. A part is an outline (SVG path data,
  * which can be joined with +) given a finish by `solid`, `flat`, `ink` or `tube`. Parts may nest.
@@ -19,6 +21,9 @@ export const around = (x, y, radius, turn) => [
   x + radius * Math.sin(2 * Math.PI * turn),
   y - radius * Math.cos(2 * Math.PI * turn),
 ];
+
+export const partWay = (from, to, share) =>
+  from.map((start, axis) => start + share * (to[axis] - start));
 
 export const through = (...points) => `M${points.map(xy).join('L')}`;
 
@@ -98,24 +103,25 @@ export function listParts(parts) {
   return Object.values(parts).flatMap(listParts);
 }
 
-/**
- * Scales, mirrors and turns (in degrees) parts about the origin, then moves the origin to (x, y).
- * Pen lines keep their weight, so that props of every size look drawn by one hand.
- */
-export function placed(parts, { x = 0, y = 0, scale = 1, turn = 0, flip = false }) {
-  const outer = `translate(${xy([x, y])}) rotate(${turn}) scale(${flip ? -scale : scale} ${scale})`;
+export const faded = (parts, share) =>
+  listParts(parts).map((part) => ({ ...part, opacity: (part.opacity ?? 1) * share }));
+
+/** Moves parts as `matrixOf` describes. Pen lines keep their weight, as if drawn by one hand. */
+export function placed(parts, placement) {
+  const { scale = 1 } = placement;
+  const matrix = matrixOf(placement);
   const penScale = Math.min(1, Math.sqrt(scale)) / scale;
   return listParts(parts).map((part) => ({
     ...part,
     strokeWidth: part.strokeWidth * penScale,
-    transform: part.transform ? `${outer} ${part.transform}` : outer,
+    transform: compose(matrix, part.transform),
   }));
 }
 
 /** The parts as SVG path attributes, enlarged by `zoom`, pen lines and all. */
 export const toPaths = (parts, zoom = 1) =>
-  listParts(parts).map(({ girth = 0, transform = '', ...part }) => ({
+  listParts(parts).map(({ girth = 0, ...part }) => ({
     ...part,
     strokeWidth: part.strokeWidth + girth,
-    transform: `scale(${zoom}) ${transform}`.trim(),
+    transform: compose(matrixOf({ scale: zoom }), part.transform),
   }));
