@@ -9,7 +9,7 @@ import { readStatement } from './reading/statement.js';
 const AXES = ['x', 'y'];
 const usesAxes = (tree) => AXES.some((name) => uses(tree, name));
 
-const functionRow = (expression) => ({
+export const functionRow = (expression) => ({
   kind: 'function',
   expression,
   field: node('subtract', letter('y'), expression),

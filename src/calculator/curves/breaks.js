@@ -74,16 +74,17 @@ function insideDomain(f, x) {
  * They come from the expression and not from samples, so none is too narrow to be found.
  */
 export function findBreaks(trees, range, { steps, depth }) {
-  let breaks = [];
+  const f = compile(trees[0]);
+  const most = Math.ceil(BREAK_EFFORT / trees[0].size);
   const causes = distinctCauses(trees);
   const stepsEach = Math.ceil(steps / Math.max(1, causes.length / 3));
+
+  let breaks = [];
   for (const { kind, tree } of causes) {
-    const f = compile(trees[0]);
     const found = findRoots(tree, range, { steps: stepsEach, depth, breaks }).map((x) => ({
       kind,
       x: kind === 'bend' ? insideDomain(f, x) : x,
     }));
-    const most = Math.ceil(BREAK_EFFORT / trees[0].size);
     breaks = merged([...breaks, ...found], range);
     if (breaks.length > most) return breaks.slice(0, most);
   }

@@ -1,5 +1,6 @@
 import { compile } from '../expression/compile.js';
 import { derivative } from '../expression/derivative.js';
+import { withoutNoise } from '../expression/realMath.js';
 import { vanishesAt } from '../expression/rounding.js';
 import { isNumber } from '../expression/tree.js';
 
@@ -46,18 +47,31 @@ function stopsFor(tree, f, range, { grid, turns, breaks }) {
     const centre = kind === 'gap' ? { x, y: NaN } : stopAt(x, 'break');
     return [centre, ...sides.filter(({ y }) => y !== 0)];
   });
+  // A whole stretch, such as half of a small circle, can lie between two steps of the grid.
+  const betweenBreaks = breaks
+    .slice(1)
+    .flatMap(({ x }, index) =>
+      [0.3, GRID_OFFSET].map((share) => x - share * (x - breaks[index].x)),
+    );
   return [
     ...aroundBreaks,
     ...turns.map((x) => stopAt(x, 'turn')),
-    ...grid.map((x) => stopAt(x, 'grid')),
+    ...[...grid, ...betweenBreaks].map((x) => stopAt(x, 'grid')),
   ].sort((a, b) => a.x - b.x);
 }
 
 /** Neighbouring stops that are all zero are one root, unless the curve lies along the axis. */
 function rootOfRun(run) {
   const withRole = (role) => run.filter((stop) => stop.role === role);
-  if (withRole('grid').length > 1) return null;
-  return (withRole('break')[0] ?? withRole('turn')[0] ?? run[0]).x;
+  const [[atBreak], [atTurn]] = [withRole('break'), withRole('turn')];
+  if (withRole('grid').length > 1) return atTurn && !atBreak ? atTurn.x : null;
+  return (atBreak ?? atTurn ?? run[0]).x;
+}
+
+/** Prefers 4 to 3.9999999999999987 when it is as good a root. */
+function polished(f, x) {
+  const round = Math.abs(x) < Number.EPSILON ? 0 : withoutNoise(x);
+  return Math.abs(f(round)) <= Math.abs(f(x)) ? round : x;
 }
 
 /**
@@ -94,5 +108,5 @@ export function findRoots(tree, range, { steps, depth, breaks = [] }) {
 
   const gaps = breaks.filter(({ kind }) => kind === 'gap');
   const isGap = (x) => gaps.some((gap) => Math.abs(gap.x - x) <= reachOf(x, range));
-  return roots.filter((x) => x !== null && !isGap(x));
+  return roots.filter((x) => x !== null && !isGap(x)).map((x) => polished(f, x));
 }

@@ -2,8 +2,7 @@ import { ONE, TWO, ZERO, apply, minus, negated, over, plus, times } from '../exp
 import { bind } from '../expression/bind.js';
 import { vanishesAt } from '../expression/rounding.js';
 import { equals, isNumber, letter, number, substitute, uses } from '../expression/tree.js';
-import { findBreaks } from './breaks.js';
-import { findRoots } from './roots.js';
+import { solve } from './solve.js';
 
 const POWERS = [0, 1, 2];
 
@@ -66,8 +65,5 @@ export function shapeOf(row, settings) {
 export function findUprights({ terms }, range, search) {
   const [first, ...others] = terms.filter((term) => !equals(term, 0));
   if (!first || [first, ...others].some(isNumber)) return [];
-  const breaks = findBreaks([first], range, search);
-  return findRoots(first, range, { ...search, breaks }).filter((x) =>
-    others.every((term) => vanishesAt(term, x)),
-  );
+  return solve(first, range, search).filter((x) => others.every((term) => vanishesAt(term, x)));
 }

@@ -60,3 +60,8 @@ export function bind(tree, { values = {}, angle = 'rad' } = {}) {
   };
   return visit(tree);
 }
+
+const ANGLE_FUNCTIONS = /^(a?(sin|cos|tan)|sec|csc|cot|degrees)$/;
+
+export const dependsOnAngle = (tree) =>
+  ANGLE_FUNCTIONS.test(tree.op) || tree.args.some(dependsOnAngle);

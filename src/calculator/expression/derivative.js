@@ -41,6 +41,8 @@ function differenceQuotient(tree) {
 /** The slope of a bound tree with respect to x. */
 export function derivative(tree) {
   if (!tree.args.length) return tree.name === 'x' ? ONE : ZERO;
+  const slopes = tree.args.map(derivative);
+  if (slopes.every((slope) => equals(slope, 0))) return ZERO;
   const rule = RULES[tree.op];
-  return rule ? rule(tree.args, tree.args.map(derivative), tree) : differenceQuotient(tree);
+  return rule ? rule(tree.args, slopes, tree) : differenceQuotient(tree);
 }

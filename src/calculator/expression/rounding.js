@@ -1,7 +1,7 @@
 import { OPERATIONS } from './operations.js';
 
 const STEPS = ['floor', 'sign', 'factorial'];
-const SAFETY = 2;
+const SAFETY = 4;
 
 const roundingOf = (value) => Number.EPSILON * Math.abs(value);
 

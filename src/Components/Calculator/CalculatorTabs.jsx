@@ -1,0 +1,9 @@
+import { useCalculatorStore } from '@/stores/useCalculatorStore';
+
+import { GraphTab } from './Graph/GraphTab';
+import { ScientificTab } from './Scientific/ScientificTab';
+
+export function CurrentTab() {
+  const tab = useCalculatorStore((state) => state.tab);
+  return tab === 'graph' ? <GraphTab /> : <ScientificTab />;
+}

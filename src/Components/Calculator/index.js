@@ -1,0 +1,3 @@
+export * from './CalculatorButton';
+export * from './CalculatorSheet';
+export { loadCalculator } from './loadCalculator';
