@@ -20,6 +20,7 @@ export function moveSymbols(symbols, dx, dy) {
     ...moveEdges(symbol, dx, dy),
     x: symbol.x + dx,
     y: symbol.y + dy,
+    baseline: symbol.baseline + dy,
   }));
 }
 
@@ -83,10 +84,11 @@ export function breakFormula(formula, room) {
 }
 
 /** Sets lines under each other as one formula, on the first one's baseline. */
-export function stackLines(lines, indents, gap = LINE_GAP) {
+export function stackLines(lines, indents) {
   let baseline = 0;
   const symbols = lines.flatMap((line, index) => {
-    if (index > 0) baseline += Math.max(lines[index - 1].depth + gap + line.height, MIN_LINE_PITCH);
+    if (index > 0)
+      baseline += Math.max(lines[index - 1].depth + LINE_GAP + line.height, MIN_LINE_PITCH);
     return moveSymbols(line.symbols, indents[index], baseline);
   });
   return {
@@ -98,9 +100,9 @@ export function stackLines(lines, indents, gap = LINE_GAP) {
 }
 
 /** A formula broken to fit `room` ems, with the lines after the first indented. */
-export function wrapFormula(formula, room, gap) {
+export function wrapFormula(formula, room) {
   const lines = breakFormula(formula, room);
   if (lines.length === 1) return formula;
   const indentOf = (line) => Math.max(0, Math.min(INDENT, room - line.width));
-  return stackLines(lines, [0, ...lines.slice(1).map(indentOf)], gap);
+  return stackLines(lines, [0, ...lines.slice(1).map(indentOf)]);
 }

@@ -76,6 +76,7 @@ function symbolOf(kind, marks) {
     x: x / UNITS_PER_EM,
     y: y / UNITS_PER_EM,
     ...edgesOf(marks),
+    baseline: 0,
     scale: -scaleY / OPTICAL_SCALE,
     change,
     inside,

@@ -1,4 +1,5 @@
 export * from './Formula';
+export * from './Glyphs';
 export * from './Prose';
 export { useSpoken } from './spoken';
 export * from './typesetter';

@@ -1,0 +1,52 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText, Button, Card } from '@/Components/Common';
+import { Prose } from '@/Components/Math';
+import { useTranslation } from '@/i18n';
+import { OUTLINE, colors, radii, space } from '@/theme';
+
+import { StepMath } from './StepMath';
+
+const INSET = 2 * (space.lg + OUTLINE);
+
+/** One step, `width` points wide: its caption over its math. A new `take` plays the move again. */
+export function StepCard({ steps, index, width, take, still, onOpenCalculator }) {
+  const { t } = useTranslation();
+  const step = steps[index];
+
+  return (
+    <Card style={styles.card}>
+      <AppText variant="eyebrow" color={colors.rust}>
+        {t('worked.position', { step: index + 1, total: steps.length })}
+      </AppText>
+      <Prose text={step.caption} />
+      {step.math && (
+        <StepMath
+          key={`${index} ${take}`}
+          previous={steps.slice(0, index).findLast((earlier) => earlier.math)}
+          step={step}
+          width={width - INSET}
+          still={still}
+        />
+      )}
+      {step.calculator && (
+        <Button
+          compact
+          tone="cream"
+          icon="calculator-outline"
+          title={t('worked.tryCalculator')}
+          onPress={() => onOpenCalculator(step.calculator)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    borderRadius: radii.prompt,
+    paddingVertical: space.md,
+    gap: space.xs,
+    overflow: 'hidden',
+  },
+});

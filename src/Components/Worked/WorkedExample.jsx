@@ -1,0 +1,87 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { ScreenBody } from '@/Components/Common';
+import { Figure } from '@/Components/Figure';
+import { useSpoken, warmProse } from '@/Components/Math';
+import { MAX_COLUMN_WIDTH, space } from '@/theme';
+
+import { EarlierLines } from './EarlierLines';
+import { StepCard } from './StepCard';
+import { StepControls } from './StepControls';
+import { figureAt, mathAsProse } from './steps';
+import { useFollowStep } from './useFollowStep';
+
+/** On a shorter screen, earlier lines go above the figure, or they would push it out of sight. */
+const TALL_SCREEN = 780;
+
+export function WorkedExample({ steps, index, onIndexChange, onBack, onDone, onOpenCalculator }) {
+  const spoken = useSpoken();
+  const screen = useWindowDimensions();
+  const reducedMotion = useReducedMotion();
+  const [replays, setReplays] = useState(0);
+  const [returnedTo, setReturnedTo] = useState(null);
+  const { scrollRef, follow, letGo } = useFollowStep(`${index} ${replays}`, !reducedMotion);
+
+  useEffect(() => {
+    warmProse(steps.flatMap((step) => [mathAsProse(step), step.caption]));
+  }, [steps]);
+
+  const goTo = (target) => {
+    const step = steps[target];
+    setReturnedTo(target < index ? target : null);
+    onIndexChange(target);
+    AccessibilityInfo.announceForAccessibility(spoken(`${step.caption}\n${mathAsProse(step)}`));
+  };
+  const replay = () => {
+    setReturnedTo(null);
+    setReplays(replays + 1);
+  };
+
+  const isFirst = index === 0;
+  const isLast = index === steps.length - 1;
+  const isTall = screen.height >= TALL_SCREEN;
+  const width = Math.min(screen.width, MAX_COLUMN_WIDTH) - 2 * space.lg;
+  const figure = figureAt(steps, index);
+  const earlierLines = !isFirst && <EarlierLines steps={steps} count={index} width={width} />;
+
+  return (
+    <>
+      <ScreenBody
+        ref={scrollRef}
+        onLayout={follow}
+        onContentSizeChange={follow}
+        contentStyle={styles.body}
+      >
+        {!isTall && earlierLines}
+        {figure && (
+          <View onStartShouldSetResponderCapture={letGo}>
+            <Figure figure={figure} />
+          </View>
+        )}
+        {isTall && earlierLines}
+        <StepCard
+          steps={steps}
+          index={index}
+          width={width}
+          take={replays}
+          still={reducedMotion || returnedTo === index}
+          onOpenCalculator={onOpenCalculator}
+        />
+      </ScreenBody>
+      <StepControls
+        isFirst={isFirst}
+        isLast={isLast}
+        canReplay={Boolean(steps[index].math)}
+        onBack={() => (isFirst ? onBack() : goTo(index - 1))}
+        onReplay={reducedMotion ? undefined : replay}
+        onNext={() => (isLast ? onDone() : goTo(index + 1))}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: space.md, paddingTop: space.sm, paddingBottom: space.sm },
+});

@@ -1,0 +1,2 @@
+export * from './StepCard';
+export * from './WorkedExample';
