@@ -1,4 +1,5 @@
 import { barChart, boxPlot, dotPlot, histogram } from './charts/check.js';
+import { graph, scatter } from './graph/check.js';
 import { numberLine } from './numberLine/check.js';
 import { scene } from './scene/check.js';
 import { table } from './table/check.js';
@@ -12,6 +13,8 @@ import { table } from './table/check.js';
  *   A Drawing may list what did not fit in its own `faults`.
  */
 export const checkedKinds = {
+  graph,
+  scatter,
   numberLine,
   table,
   barChart,

@@ -6,10 +6,13 @@ import { layoutNumberLine } from '@/figures/numberLine/layout';
 
 import { drawnBy } from './drawnBy';
 import { SceneFigure } from './SceneFigure';
+import { Graph } from './Graph';
 import { Table } from './Table';
 
 /** The component for each kind. It is given `{ figure, width, compact, measure }`. */
 export const figureViews = {
+  graph: Graph,
+  scatter: Graph,
   numberLine: drawnBy(layoutNumberLine),
   table: Table,
   scene: SceneFigure,

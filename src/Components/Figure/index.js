@@ -1,3 +1,4 @@
 export * from './Drawing';
+export { loadGraphs } from './equations';
 export * from './Figure';
 export * from './Plot';

@@ -5,7 +5,14 @@ import { arrowCorners, cornersOf, polygons, rectangle, strokes } from '../shapes
 
 const PAPER = { fill: colors.white, stroke: 'none', faint: true };
 
-/** White paper and a grid, rubbed out behind the `numbers` so that they read clearly. */
+/** Rubs out the grid behind some labels, so that they read clearly. */
+export function clearing(key, labels, box) {
+  const patches = labels
+    .filter((label) => overlapArea(label, box) > 0)
+    .map((label) => cornersOf(intersection(label, box)));
+  return polygons(key, patches, PAPER);
+}
+
 export function gridShapes({ box, edges, screenX, screenY }, xValues, yValues, numbers) {
   const uprights = xValues.map(screenX).map((x) => [
     [x, edges.top],
@@ -15,13 +22,10 @@ export function gridShapes({ box, edges, screenX, screenY }, xValues, yValues, n
     [edges.left, y],
     [edges.right, y],
   ]);
-  const clearings = numbers
-    .filter((label) => overlapArea(label, box) > 0)
-    .map((label) => cornersOf(intersection(label, box)));
   return [
     rectangle('paper', box, PAPER),
     strokes('grid', [...uprights, ...levels], GRID_STYLE),
-    polygons('clearings', clearings, PAPER),
+    clearing('clearings', numbers, box),
   ];
 }
 

@@ -3,7 +3,7 @@ import { SIDES, fixedLabel, spreadAcross } from '../labels.js';
 import { NUMBER_STYLE, TITLE_STYLE, marksOf, roomAcross, thinned } from '../scale.js';
 
 import { createFrame } from './frame.js';
-import { axisShapes, gridShapes } from './grid.js';
+import { axisShapes, clearing, gridShapes } from './grid.js';
 import {
   ARROW_REACH,
   NUMBER_OFFSET,
@@ -117,9 +117,13 @@ export function layoutAxes({ gridSize, ...given }, options) {
   return {
     frame,
     crossing,
+    numbers,
     labels,
     height: Math.max(frame.edges.bottom + 6, bottomOf(labels)),
-    gridAround: (others) => gridShapes(frame, xValues, yValues, [...numbers, ...others]),
+    gridAround: (others) => [
+      ...gridShapes(frame, xValues, yValues, numbers),
+      ...others.map((label) => clearing(`${label.key}-clearing`, [label], frame.box)),
+    ],
     axes: axisShapes(axisLines(x, y, frame, crossing)),
   };
 }

@@ -1,0 +1,61 @@
+import { overlapArea } from '../boxes.js';
+import { LABEL_SIZE, SMALL_LABEL_SIZE, placeLabels } from '../labels.js';
+import { layoutAxes } from '../plot/layoutAxes.js';
+
+import { graphAxes } from './axes.js';
+import { curveParts } from './curves.js';
+import { joinParts, pointMark, pointsOf, segmentMark, slopeTriangleMark } from './marks.js';
+import { startValues } from './sliders.js';
+
+export const PLACE_FIELDS = ['at', 'from', 'to'];
+
+/** A coordinate is a number, or an expression in the sliders. */
+export const locate = (place, values, equations) =>
+  place.map((part) => (typeof part === 'number' ? part : equations?.evaluate(part, values)));
+
+/** Draws a list of marks, leaving out any that has no place at these slider values. */
+function markParts(name, marks = [], drawMark, context) {
+  const parts = marks.flatMap((mark, index) => {
+    const places = PLACE_FIELDS.filter((field) => mark[field]).map((field) => [
+      field,
+      locate(mark[field], context.values, context.equations),
+    ]);
+    if (!places.every(([, place]) => place.every(Number.isFinite))) return [];
+    return drawMark({ ...mark, ...Object.fromEntries(places) }, `${name}-${index}`, context);
+  });
+  return joinParts(parts);
+}
+
+/**
+ * `equations` is the module of that name. Until the app has loaded it, curves are left out and
+ * the size is the same. `values` are the sliders', by name.
+ */
+export function layoutGraph(figure, options) {
+  const { width, measure, compact, equations, values = startValues(figure) } = options;
+  const plot = layoutAxes(graphAxes(figure, compact), options);
+  const context = { ...plot, values, equations };
+
+  const layers = [
+    curveParts(figure, context),
+    markParts('triangle', figure.slopeTriangles, slopeTriangleMark, context),
+    markParts('segment', figure.segments, segmentMark, context),
+    markParts('point', pointsOf(figure), pointMark, context),
+  ];
+  const shapes = [...plot.axes, ...joinParts(layers).shapes];
+
+  // A curve's label has the most places to choose from, so it chooses last.
+  const [curves, ...marks] = layers;
+  const look = { bold: true, size: compact ? SMALL_LABEL_SIZE : LABEL_SIZE, maxWidth: width / 2 };
+  const requests = joinParts([...marks, curves]).requests.map((each) => ({ ...look, ...each }));
+  const { height } = plot;
+  const placed = placeLabels(requests, { width, height, shapes, labels: plot.labels, measure });
+  const isCovered = (label) =>
+    plot.numbers.includes(label) && placed.some((other) => overlapArea(label, other) > 0);
+
+  return {
+    width,
+    height,
+    shapes: [...plot.gridAround(placed), ...shapes],
+    labels: [...plot.labels.filter((label) => !isCovered(label)), ...placed],
+  };
+}

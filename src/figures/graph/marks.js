@@ -1,0 +1,84 @@
+import { colors } from '../../theme/index.js';
+import { clipPolylines, containsPoint, padded } from '../boxes.js';
+import { INKS } from '../palette.js';
+import { DOT_RADIUS, arrowHead, circle, dot, strokes } from '../shapes.js';
+import { formatTick } from '../ticks.js';
+
+import { placesAlong } from './curves.js';
+
+const GUIDE_DASH = [4, 5];
+const SEGMENT_STOPS = [0.5, 0.35, 0.65];
+
+const short = (value) => formatTick(Math.round(value * 1000) / 1000);
+const isInside = (frame, at) => containsPoint(padded(frame.box, 0.5), at);
+const clipped = (key, points, frame, style) =>
+  strokes(key, clipPolylines([points], padded(frame.box, 0.5)), style);
+
+export const pointsOf = ({ points = [] }) =>
+  points.map((point) => (Array.isArray(point) ? { at: point } : point));
+
+/*
+ * Each of these gives `{ shapes, requests }` for one mark, whose places are already numbers.
+ * A request is for a label that has yet to find its place.
+ */
+
+export function pointMark(point, key, { frame, crossing }) {
+  const at = frame.toScreen(point.at);
+  if (!isInside(frame, at)) return { shapes: [], requests: [] };
+  const { open, radius = DOT_RADIUS, highlight } = point;
+  const color = INKS[point.color ?? (highlight ? 'rust' : 'ink')];
+
+  const shapes = [dot(key, at, { color, open, radius })];
+  if (highlight) shapes.push(circle(`${key}-ring`, at, radius + 4, { stroke: color }));
+  if (point.guides) {
+    const elbow = [[at[0], crossing[1]], at, [crossing[0], at[1]]];
+    shapes.unshift(strokes(`${key}-guides`, [elbow], { stroke: colors.softInk, dash: GUIDE_DASH }));
+  }
+
+  const coordinates = point.coordinates && `(${point.at.map(short).join(',\u00a0')})`;
+  const text = [point.label, coordinates].filter(Boolean).join(' ');
+  const gap = radius + (highlight ? 7 : 3);
+  return { shapes, requests: [{ key, text, color, anchor: at, toward: [1, -1], gap }] };
+}
+
+export function segmentMark(segment, key, { frame }) {
+  const color = INKS[segment.color ?? 'rust'];
+  const ends = [segment.from, segment.to].map(frame.toScreen);
+  const dash = segment.dashed ? GUIDE_DASH : undefined;
+  const stroke = clipped(key, ends, frame, { stroke: color, strokeWidth: 2, dash });
+  const anchors = placesAlong(stroke.outline, SEGMENT_STOPS);
+  if (anchors.length === 0) return { shapes: [], requests: [] };
+
+  const hasArrow = segment.arrow && isInside(frame, ends[1]);
+  return {
+    shapes: hasArrow
+      ? [stroke, arrowHead(`${key}-arrow`, ...ends, { color, length: 10 })]
+      : [stroke],
+    requests: [{ key, text: segment.label, color, anchors, maxTurn: 0 }],
+  };
+}
+
+/** Across by the run, then up or down by the rise, with each leg's label outside the triangle. */
+export function slopeTriangleMark({ from, to, run, rise, hideValues }, key, { frame }) {
+  const corner = [to[0], from[1]];
+  const [across, up] = [to[0] - from[0], to[1] - from[1]];
+  const legs = [
+    { id: 'run', name: run, change: across, ends: [from, corner], outward: [0, up < 0 ? -1 : 1] },
+    { id: 'rise', name: rise, change: up, ends: [corner, to], outward: [across < 0 ? -1 : 1, 0] },
+  ].map(({ id, name, change, ends, outward }) => {
+    const label = [name, !hideValues && short(change)].filter(Boolean).join('\u00a0=\u00a0');
+    const color = id === 'run' ? 'green' : 'rust';
+    const leg = segmentMark({ from: ends[0], to: ends[1], label, color }, `${key}-${id}`, {
+      frame,
+    });
+    const isOutside = ({ toward }) => toward[0] * outward[0] + toward[1] * outward[1] > 0;
+    leg.requests[0]?.anchors.sort((first, second) => isOutside(second) - isOutside(first));
+    return leg;
+  });
+  return joinParts(legs);
+}
+
+export const joinParts = (parts) => ({
+  shapes: parts.flatMap((part) => part.shapes),
+  requests: parts.flatMap((part) => part.requests).filter((request) => request.text),
+});
