@@ -9,7 +9,8 @@ const GRID = (() => {
   for (let x = 1e-5; x < 0.125; x *= 1.5) positive.push(x);
   for (let x = 0.125; x < 24; x += 0.125) positive.push(x);
   for (let x = 24; x < REACH; x *= x < 1000 ? 1.02 : 1.2) positive.push(x);
-  return [...positive.map((x) => -x).reverse(), 0, ...positive];
+  // Shifted, since a root exactly on the grid would hide a second one beside it.
+  return [...positive.map((x) => -x).reverse(), ...positive].map((x) => x * 1.000731);
 })();
 
 /** The last point from `inside` toward `outside` at which `isInside` still holds. */
@@ -43,8 +44,7 @@ function candidatesInDip(f, from, to) {
 function candidatesAt(f, heights, index) {
   const [before, here, after] = [heights[index - 1], heights[index], heights[index + 1]];
   const isDefined = (x) => Number.isFinite(f(x));
-  if (!Number.isFinite(here)) return [];
-  if (here === 0) return before !== 0 && after !== 0 ? [GRID[index]] : [];
+  if (!Number.isFinite(here) || here === 0) return [];
 
   const found = [];
   if (here * after < 0) found.push(crossing(f, GRID[index], GRID[index + 1]));
@@ -61,10 +61,17 @@ function candidatesToEdge(f, isDefined, inside, outside) {
   return f(edge) * f(GRID[inside]) < 0 ? [crossing(f, GRID[inside], edge)] : [edge];
 }
 
-/** A simple fraction close by is the real root, unless `f` says otherwise. */
+/** A simple fraction close by is the real root, or the hole that only looks like one. */
 function snapped(f, x) {
-  const simple = Number(new Fraction(x.toFixed(12)).simplify(1e-6)) + 0;
+  const simple = Number(new Fraction(x.toFixed(12)).simplify(1e-4)) + 0;
+  if (Number.isNaN(f(simple))) return Math.abs(simple - x) < 1e-7 ? simple : x;
   return Math.abs(f(simple)) > Math.abs(f(x)) + 1e-12 * Math.max(1, Math.abs(x)) ? x : simple;
+}
+
+/** `f` also changes sign at an asymptote, but is not small there. */
+function isRoot(f, x) {
+  const height = Math.abs(f(x));
+  return height < 1e-7 || height < 1e-9 * Math.abs(f(x * 1.001));
 }
 
 /** The isolated zeros of `f`, in increasing order, found by search and not by algebra. */
@@ -76,7 +83,7 @@ export function rootsOf(f) {
   }
   return candidates
     .map((x) => snapped(f, x))
-    .filter((x) => Math.abs(f(x)) < 1e-7)
+    .filter((x) => isRoot(f, x))
     .sort((a, b) => a - b)
     .filter((x, index, roots) => index === 0 || x - roots[index - 1] > 1e-6);
 }

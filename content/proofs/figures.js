@@ -4,7 +4,8 @@ import { typeset } from '../../src/typeset/typeset.js';
 import { inEnglish } from '../builder/encode.js';
 import { MATH_MARKS } from '../evaluator/bind.js';
 
-const SHOWN_FIELDS = /^(description|title|labels?|text|caption|prompt|found|head|rows|lines)$/;
+const SHOWN_FIELDS =
+  /^(description|title|labels?|text|caption|prompt|found|head|rows|lines|rise|run)$/;
 
 const measure = createMeasure(typeset);
 

@@ -43,9 +43,9 @@ const isAsWritten = (formula) => formula.marks.includes('asWritten');
 
 function fitFaults(tex, { ems, lines: mostLines, display }) {
   try {
-    const room = ems / SMALLEST_SCALE;
-    const lines = breakFormula(typeset(tex, { display }), room);
-    const isTooWide = lines.length > mostLines || lines.some((line) => line.width > room * 1.1);
+    const lines = breakFormula(typeset(tex, { display }), ems);
+    const isTooWide =
+      lines.length > mostLines || lines.some(({ width }) => width * SMALLEST_SCALE > ems);
     return faultIf(isTooWide, `\\(${tex}\\) is too wide for a small phone: split it up`);
   } catch (error) {
     return [`\\(${tex}\\) does not typeset: ${error.message}`];
