@@ -10,8 +10,8 @@ import {
 import { edgesOf, moveEdges } from './outlines.js';
 
 const COST = { line: 10, sign: 4, product: 7, bracket: 14, unevenness: 3, shrinking: 150 };
-const LINE_GAP = 0.45;
-const MIN_LINE_PITCH = 1.5;
+const LINE_GAP = 0.5;
+const MIN_LINE_PITCH = 1.6;
 const INDENT = 1;
 
 export function moveSymbols(symbols, dx, dy) {

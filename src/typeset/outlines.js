@@ -1,6 +1,8 @@
 /** Outlines are drawn in whole thousandths of an em, which keeps path strings short. */
 export const UNITS_PER_EM = 1000;
 
+const UNCLIPPED = { x: [-Infinity, Infinity], y: [-Infinity, Infinity] };
+
 const clamp = (value, [low, high]) => Math.min(Math.max(value, low), high);
 
 /** MathJax's glyphs use the absolute commands M, L, H, V, Q, T and Z only. */
@@ -27,21 +29,26 @@ function readCommands(path) {
  * in one path by moving the pen. Also gives the edges of its ink, in ems.
  * `within` trims the straight pieces that MathJax stretches and then clips.
  */
-export function traceOutline(path, { scaleX, scaleY, within }) {
-  const xs = [];
-  const ys = [];
+export function traceOutline(path, { scaleX, scaleY, within = UNCLIPPED }) {
+  const place = ([x, y]) => [
+    Math.round(clamp(x * scaleX, within.x)),
+    Math.round(clamp(y * scaleY, within.y)),
+  ];
+  const ink = [];
   let steps = '';
+  let pen = [0, 0];
+  let contourStart = pen;
 
   for (const { letter, points } of readCommands(path)) {
-    const [penX, penY] = [xs.at(-1) ?? 0, ys.at(-1) ?? 0];
-    const moves = points.map(([x, y]) => {
-      xs.push(Math.round(within ? clamp(x * scaleX, within.x) : x * scaleX));
-      ys.push(Math.round(within ? clamp(y * scaleY, within.y) : y * scaleY));
-      return `${xs.at(-1) - penX} ${ys.at(-1) - penY}`;
-    });
-    steps += letter + moves.join(' ');
+    const placed = points.map(place);
+    steps += letter + placed.map(([x, y]) => `${x - pen[0]} ${y - pen[1]}`).join(' ');
+    ink.push(...placed);
+    pen = letter === 'z' ? contourStart : placed.at(-1);
+    if (letter === 'm') contourStart = pen;
   }
 
+  const xs = ink.map(([x]) => x);
+  const ys = ink.map(([, y]) => y);
   return {
     steps,
     left: Math.min(...xs) / UNITS_PER_EM,

@@ -1,7 +1,7 @@
 import { UNITS_PER_EM } from './outlines.js';
 
 /** TeX's strokes are thin beside the text font's medium weight, so each outline is also stroked. */
-const EXTRA_WEIGHT = { regular: 22, bold: 50 };
+const EXTRA_WEIGHT = { regular: 19, bold: 46 };
 
 /** Symbols as one path, in thousandths of an em, with the origin at the start of the baseline. */
 export function outlineOf(symbols) {

@@ -5,7 +5,8 @@ import { breakFormula } from '@/typeset/lines';
 
 import { Glyphs, boxOf } from './Glyphs';
 
-const SPACE_EMS = 0.25;
+/** The text font's spaces are narrow, so a formula adds a little to the one before it. */
+const SPACE_EMS = { before: 0.1, after: 0.25 };
 const CLEARANCE = 2;
 /** No column is narrower than this, so shorter formulas need no measuring. */
 const ALWAYS_FITS = 64;
@@ -29,14 +30,18 @@ export function MathWord({ before, formula, after, em, color, bold, textStyle })
     const { width, above, below } = boxOf(line, size);
     const lead = index === 0 ? before : '';
     const tail = index === lines.length - 1 ? after : ' ';
-    const marginEnd = tail === ' ' ? SPACE_EMS * em : 0;
+    const margins = {
+      marginStart: lead ? 0 : SPACE_EMS.before * em,
+      marginEnd: tail === ' ' ? SPACE_EMS.after * em : 0,
+      marginBottom: below + CLEARANCE,
+    };
 
     // The box ends at the formula's baseline, which is where layout takes a box's baseline to be.
     const box = (
       <View
         key={index}
         onLayout={mayNotFit ? measure : undefined}
-        style={[styles.box, { width, height: above, marginBottom: below + CLEARANCE, marginEnd }]}
+        style={[styles.box, { width, height: above, ...margins }]}
       >
         <Glyphs formula={line} size={size} color={color} bold={bold} />
       </View>
