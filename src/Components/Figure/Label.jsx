@@ -24,7 +24,7 @@ function Words({ run, label, style }) {
 }
 
 function Line({ line, label }) {
-  const span = { width: label.width + OVERHANG, marginStart: SHIFT[label.align] };
+  const span = { minWidth: label.width + OVERHANG, marginStart: SHIFT[label.align] };
   if (line.runs.length === 1 && line.runs[0].text) {
     return <Words run={line.runs[0]} label={label} style={[span, { textAlign: label.align }]} />;
   }
