@@ -1,0 +1,114 @@
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, ScreenFooter } from '@/Components/Common';
+import { warmProse } from '@/Components/Math';
+import { useTranslation } from '@/i18n';
+import { emptyResponse, gradeResponse } from '@/rules/questionTypes';
+import { space } from '@/theme';
+import { haptics } from '@/utils/haptics';
+
+import { FeedbackPanel } from './FeedbackPanel';
+import { QuestionView } from './QuestionView';
+
+function Practice({ question, checkedResponse, onCheck, onContinue, notice, ...feedbackProps }) {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState(() => emptyResponse(question));
+  const [wasRefused, setRefused] = useState(false);
+  const [hintsShown, setHintsShown] = useState(0);
+  const isChecking = useRef(false);
+  const revealed = checkedResponse !== undefined;
+
+  useEffect(() => {
+    const { hints, options, traps = [], solutionSteps } = question;
+    const whyWrongs = [...options, ...traps].map(({ whyWrong }) => whyWrong);
+    warmProse([...solutionSteps, ...whyWrongs, ...hints]);
+  }, [question]);
+
+  function change(response) {
+    setDraft(response);
+    setRefused(false);
+  }
+
+  async function check() {
+    if (isChecking.current) return;
+    const { verdict } = gradeResponse(question, draft);
+    haptics[verdict === 'correct' ? 'success' : 'error']();
+    if (verdict === 'empty' || verdict === 'invalid') {
+      setRefused(true);
+      return;
+    }
+    isChecking.current = true;
+    try {
+      await onCheck(draft);
+    } finally {
+      isChecking.current = false;
+    }
+  }
+
+  // A mistake can come straight back, and then it must start blank.
+  function finish() {
+    change(emptyResponse(question));
+    setHintsShown(0);
+    onContinue();
+  }
+
+  return (
+    <>
+      <QuestionView
+        question={question}
+        response={revealed ? checkedResponse : draft}
+        hints={question.hints.slice(0, revealed ? 0 : hintsShown)}
+        revealed={revealed}
+        submitted={wasRefused}
+        onChange={change}
+        onSubmit={check}
+      />
+      {revealed ? (
+        <FeedbackPanel
+          question={question}
+          response={checkedResponse}
+          notice={notice}
+          onContinue={finish}
+          {...feedbackProps}
+        />
+      ) : (
+        <ScreenFooter>
+          {notice}
+          <View style={styles.actions}>
+            <Button
+              tone="plain"
+              icon="bulb-outline"
+              title={t('question.hint')}
+              disabled={hintsShown === question.hints.length}
+              onPress={() => setHintsShown(hintsShown + 1)}
+              style={styles.hint}
+            />
+            <Button
+              testID="check"
+              tone="green"
+              haptic="medium"
+              title={t('question.check')}
+              onPress={check}
+              style={styles.check}
+            />
+          </View>
+        </ScreenFooter>
+      )}
+    </>
+  );
+}
+
+/**
+ * The body and footer of a question with instant feedback. `onCheck` is called only with a response
+ * that can be graded, and feedback shows as soon as `checkedResponse` is given.
+ */
+export function PracticeQuestion(props) {
+  return <Practice key={props.question.id} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: space.md },
+  hint: { maxWidth: '45%' },
+  check: { flex: 1 },
+});

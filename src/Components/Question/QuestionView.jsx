@@ -1,0 +1,69 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, ScreenBody } from '@/Components/Common';
+import { Figure } from '@/Components/Figure';
+import { Prose } from '@/Components/Math';
+import { radii, space } from '@/theme';
+
+import { ChoiceInput } from './ChoiceInput';
+import { GridInInput } from './GridInInput';
+import { Hint } from './Hint';
+import { MatchInput } from './MatchInput';
+import { OrderInput } from './OrderInput';
+import { ResponseProblem } from './ResponseProblem';
+import { useScrollIntoView } from './useScrollIntoView';
+
+/** A docked input stays under the scrolling question, as a keyboard would, until the reveal. */
+const INPUTS = {
+  mcq: { Input: ChoiceInput },
+  numericChoice: { Input: ChoiceInput },
+  multiSelect: { Input: ChoiceInput },
+  gridIn: { Input: GridInInput, docked: true },
+  orderSteps: { Input: OrderInput },
+  matchPairs: { Input: MatchInput },
+};
+
+const Prompt = memo(function Prompt({ question }) {
+  return (
+    <Card tone="cream" style={styles.prompt}>
+      {question.figure && <Figure figure={question.figure} />}
+      <Prose text={question.prompt} variant="prompt" />
+    </Card>
+  );
+});
+
+/**
+ * A question that fills the space it is given and scrolls within it. The caller owns the response
+ * and decides when it is `revealed`. `above`, `hints` and children scroll with the question.
+ * Given `onCrossOut`, each choice gets a key that toggles its id in `crossedOut`.
+ */
+export function QuestionView({ above, hints = [], submitted, children, ...inputProps }) {
+  const { question, response, revealed } = inputProps;
+  const { Input, docked } = INPUTS[question.type];
+  const { scrollProps, scrollIntoView } = useScrollIntoView();
+
+  return (
+    <View key={question.id} testID={`question:${question.id}`} style={styles.view}>
+      <ScreenBody {...scrollProps} keyboardShouldPersistTaps="always" contentStyle={styles.body}>
+        {above}
+        <Prompt question={question} />
+        {hints.map((hint) => (
+          <Hint key={hint} text={hint} onLayout={scrollIntoView} />
+        ))}
+        {!docked && <Input {...inputProps} />}
+        {children}
+      </ScreenBody>
+      {!revealed && (
+        <ResponseProblem question={question} response={response} submitted={submitted} />
+      )}
+      {docked && !revealed && <Input {...inputProps} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { flex: 1 },
+  body: { paddingTop: space.sm, paddingBottom: space.lg },
+  prompt: { borderRadius: radii.prompt },
+});

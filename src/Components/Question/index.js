@@ -1,0 +1,3 @@
+export * from './Explanation';
+export * from './PracticeQuestion';
+export * from './QuestionView';

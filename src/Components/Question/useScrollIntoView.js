@@ -1,0 +1,23 @@
+import { useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { space } from '@/theme';
+
+/** Spread `scrollProps` on a scroll view, and give `scrollIntoView` to a child as its onLayout. */
+export function useScrollIntoView() {
+  const scroll = useRef(null);
+  const visibleHeight = useRef(0);
+  const reducedMotion = useReducedMotion();
+
+  function onLayout({ nativeEvent }) {
+    visibleHeight.current = nativeEvent.layout.height;
+  }
+
+  function scrollIntoView({ nativeEvent: { layout } }) {
+    const showingItsFoot = layout.y + layout.height + space.lg - visibleHeight.current;
+    const y = Math.max(0, Math.min(layout.y, showingItsFoot));
+    scroll.current?.scrollTo({ y, animated: !reducedMotion });
+  }
+
+  return { scrollProps: { ref: scroll, onLayout }, scrollIntoView };
+}
