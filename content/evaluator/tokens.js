@@ -23,7 +23,8 @@ const SYNONYMS = {
   '\\implies': ',',
 };
 
-const DECORATION = /\\(?:class\{[^}]*\}|boxed|mathbf|boldsymbol|underline|underbrace|overbrace)\{/;
+const DECORATION =
+  /\\(?:class\{[^}]*\}|cancel|boxed|mathbf|boldsymbol|underline|underbrace|overbrace)\{/;
 const BRACE_LABEL = /^[\^_](\{[^{}]*\}|\w)/;
 const LAYOUT =
   /\\\\|\\(?:left|right)\.|\\(?:left|right|[bB]igg?[lr]?|displaystyle)(?![a-zA-Z])|\\(?:begin|end)\{\w+\}|\\[,;:! $]|[&~]/g;

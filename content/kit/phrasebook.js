@@ -26,6 +26,7 @@ export const ask = {
 };
 
 export const state = {
+  positive: (letter) => t`Here \(${letter}\) is positive.`,
   constant: (letter) => t`In the given equation, \(${letter}\) is a constant.`,
   constants: (first, second) =>
     t`In the given equation, \(${first}\) and \(${second}\) are constants.`,

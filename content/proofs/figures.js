@@ -5,7 +5,7 @@ import { inEnglish } from '../builder/encode.js';
 import { MATH_MARKS } from '../evaluator/bind.js';
 
 const SHOWN_FIELDS =
-  /^(description|title|labels?|text|caption|prompt|found|head|rows|lines|rise|run)$/;
+  /^(description|title|labels?|text|prompt|found|head|rows|rise|run|tag|says|height|width|radius)$/;
 
 const measure = createMeasure(typeset);
 

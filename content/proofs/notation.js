@@ -10,9 +10,9 @@ const SMALLEST_SCALE = 0.75;
 /** The width, in ems, and the lines that a formula may take on a screen 320 points wide. */
 export const ROOMS = {
   prose: { ems: 14, lines: 3, display: false },
-  option: { ems: 10, lines: 2, display: false },
+  option: { ems: 11, lines: 2, display: false },
   tile: { ems: 7, lines: 2, display: false },
-  worked: { ems: 12, lines: 2, display: true },
+  worked: { ems: 14, lines: 2, display: true },
 };
 
 const TEX_RULES = [

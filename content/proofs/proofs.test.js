@@ -124,7 +124,7 @@ const BROKEN_TEMPLATES = [
   [/y = 8x\\\) is false/, withStep(definition`y = ${8}x`)],
   [/never arrive at the answer/, { steps: [move.subtract(3), math`2x = 14`] }],
   [/does not typeset/, withStep(math`\nosuchcommand{2}`)],
-  [/too wide/, withStep(math`\frac{a + b + c + d + e + f + g + h + i + j + k + l}{2}`)],
+  [/too wide/, withStep(math`\sqrt{a + b + c + d + e + f + g + h + i + j + k + l}`)],
   [/keep words out of TeX/, withStep(math`\frac{rise}{2}`)],
   [/"0x".*textbook/, withStep(math`${0}x + 2`)],
   [/"\+ -".*textbook/, withStep(math`x + -3`)],

@@ -15,6 +15,7 @@ import {
   numericChoice,
   orderSteps,
   solve,
+  state,
   t,
   valueOf,
 } from '../../kit/index.js';
@@ -86,8 +87,6 @@ export const review = {
   trap: t`\(x^2 \cdot x^3\) is \(x^5\), not \(x^6\). If you forget a rule, write the powers out and count: \((x \cdot x)(x \cdot x \cdot x)\).`,
 };
 
-const multipliesExponents = t`That multiplies the exponents. ${rule.product}`;
-
 export const templates = [
   mcq('multiply-two-terms', {
     difficulty: 1,
@@ -98,7 +97,7 @@ export const templates = [
         prompt: ask.equivalentTo(math`(${a}x^${m})(${b}x^${n})`),
         answer: math`${a * b}x^${m + n}`,
         wrong: [
-          [math`${a * b}x^${m * n}`, multipliesExponents],
+          [math`${a * b}x^${m * n}`, t`That multiplies the exponents. ${rule.product}`],
           [
             math`${a + b}x^${m + n}`,
             t`That adds \(${a}\) and \(${b}\). They are not exponents, so multiply them.`,
@@ -132,7 +131,7 @@ export const templates = [
         math`(x^${m})^${n}`,
       ];
       return {
-        prompt: t`Here \(x\) is positive. ${ask.matchEquivalent}`,
+        prompt: t`${state.positive('x')} ${ask.matchEquivalent}`,
         answer: [
           [product, math`x^${m + n}`],
           [quotient, math`x^${m - n}`],
@@ -203,7 +202,7 @@ export const templates = [
         [math`\frac{x^${a}}{x^${a * n}}`, t`${rule.quotient} This one is \(x^${a - a * n}\).`],
       ];
       return {
-        prompt: t`Here \(x\) is positive. ${ask.selectEquivalent(math`\frac{1}{x^${n}}`)}`,
+        prompt: t`${state.positive('x')} ${ask.selectEquivalent(math`\frac{1}{x^${n}}`)}`,
         answer: right.map(([expression]) => expression),
         wrong: draw.sample(wrong, 5 - right.length),
         hints: [
@@ -227,24 +226,17 @@ export const templates = [
       const [a, n] = [draw.int(2, 5), draw.int(2, 3)];
       const [m, p] = draw.distinct(2, 3, 7);
       const [top, front] = [math`(${a}x^${m})^${n}`, a ** n];
+      const wrongSign = t`That subtracts \(${p}\). The exponent below is \(${-p}\), and subtracting a negative adds.`;
+      const wrongFront = t`That multiplies \(${a}\) by \(${n}\). You need the power \(${a}^${n} = ${front}\).`;
       draw.require(m * n > p);
       return {
-        prompt: t`Here \(x\) is positive. ${ask.equivalentTo(math`\frac{${top}}{x^${-p}}`)}`,
+        prompt: t`${state.positive('x')} ${ask.equivalentTo(math`\frac{${top}}{x^${-p}}`)}`,
         answer: math`${front}x^${m * n + p}`,
         wrong: [
-          [
-            math`${front}x^${m * n - p}`,
-            t`That subtracts \(${p}\). The exponent below is \(${-p}\), and subtracting a negative adds.`,
-          ],
-          [
-            math`${a}x^${m * n + p}`,
-            t`That leaves out the \(${a}\). It is inside the parentheses, so it gets the exponent too.`,
-          ],
-          [
-            math`${a * n}x^${m * n + p}`,
-            t`That multiplies \(${a}\) by \(${n}\). You need the power \(${a}^${n} = ${front}\).`,
-          ],
-          [math`${front}x^${m + n + p}`, t`That adds \(${m}\) and \(${n}\). ${rule.power}`],
+          [math`${front}x^${m * n - p}`, wrongSign],
+          [math`${a * n}x^${m * n + p}`, wrongFront],
+          // Without an option that makes both mistakes, the commonest parts would spell the key.
+          [math`${a * n}x^${m * n - p}`, [wrongFront, wrongSign]],
         ],
         hints: [
           t`Start with the top. The exponent \(${n}\) applies to both \(${a}\) and \(x^${m}\).`,

@@ -255,7 +255,7 @@ export const templates = [
       const first = draw.int(2, 3);
       const run = draw.int(2, 3);
       const hours = [first, first + run, first + 2 * run + 1];
-      const fee = first * draw.int(3, 6);
+      const fee = first * draw.int(2, 6);
       const costs = hours.map((time) => fee + rate * time);
       const rise = rate * run;
       return {
@@ -268,6 +268,7 @@ export const templates = [
         },
         answer: money(rate),
         wrong: [
+          [money(fee), t`That is the fixed fee, which is paid only once.`],
           [
             money(costs[0] / first),
             t`That divides one total by its hours. The total also includes the fixed fee.`,
@@ -365,9 +366,10 @@ export const templates = [
             t`Write the slope from the first point to the third.`,
             math`\frac{${lastY} - k}{${x + farRun} - ${x}} = ${farSlope}`,
           ],
+          [t`It is one line, so the two slopes are equal.`, math`${nearSlope} = ${farSlope}`],
           [
-            t`It is one line, so the two slopes are equal. ${move.multiply(run * farRun)}`,
-            math`${nearSlope} = ${farSlope}`,
+            t`Clear the fractions. ${move.multiply(run * farRun)}`,
+            math`${farRun}(${gain}k) = ${run}(${lastY} - k)`,
             math`${gain * farRun}k = ${run * lastY} - ${run}k`,
           ],
           [
