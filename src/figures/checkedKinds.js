@@ -1,8 +1,12 @@
+import { areaModel } from './areaModel/check.js';
 import { barChart, boxPlot, dotPlot, histogram } from './charts/check.js';
+import { geometry } from './geometry/check.js';
 import { graph, scatter } from './graph/check.js';
 import { numberLine } from './numberLine/check.js';
 import { scene } from './scene/check.js';
+import { solid } from './solid/check.js';
 import { table } from './table/check.js';
+import { unitCircle } from './unitCircle/check.js';
 
 /**
  * What `figureFaults` knows about each kind. The app never imports this file.
@@ -21,5 +25,9 @@ export const checkedKinds = {
   histogram,
   dotPlot,
   boxPlot,
+  geometry,
+  solid,
+  unitCircle,
+  areaModel,
   scene,
 };

@@ -1,3 +1,7 @@
+import { PlaneFigure } from '@/Components/Geometry/PlaneFigure';
+import { UnitCircle } from '@/Components/Geometry/UnitCircle';
+import { Solid } from '@/Components/Solid';
+import { layoutAreaModel } from '@/figures/areaModel/layout';
 import { layoutBarChart } from '@/figures/charts/barChart';
 import { layoutBoxPlot } from '@/figures/charts/boxPlot';
 import { layoutDotPlot } from '@/figures/charts/dotPlot';
@@ -20,4 +24,8 @@ export const figureViews = {
   histogram: drawnBy(layoutHistogram),
   dotPlot: drawnBy(layoutDotPlot),
   boxPlot: drawnBy(layoutBoxPlot),
+  geometry: PlaneFigure,
+  solid: Solid,
+  unitCircle: UnitCircle,
+  areaModel: drawnBy(layoutAreaModel),
 };

@@ -91,7 +91,7 @@ export function regularPolygon(names, radius) {
  * Angle PQD is `degrees`. So is EPB, unless `upperDegrees` tilts the upper line.
  */
 export function transversal(degrees, upperDegrees = degrees) {
-  const gap = 4;
+  const gap = 4.5;
   const P = polar(gap / 2 / Math.sin(toRadians(degrees)), degrees);
   const Q = scaled(P, -1);
   const reach = 5 + Math.abs(P[0]);

@@ -11,7 +11,7 @@ import { drawFills, drawOutlines, labelShapes, placesNear, shapesOf } from './sh
 
 // Room kept for ordinary labels, whether or not this step of a worked example has them yet.
 const MARGIN = { across: 22, down: 24 };
-const TALLEST = { share: 0.62, points: 220 };
+const TALLEST = { share: 0.68, points: 220 };
 const WIDEST = 340;
 
 function labelNotes({ figure, sketch, place }) {

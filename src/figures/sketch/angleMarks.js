@@ -6,9 +6,9 @@ import { directionAt, evenSteps, moved, quarterTurned, toRadians } from './vecto
 /* An opening is `{ center, from, sweep }` in a sketch; `room` is how far out it is still itself. */
 
 const LABEL_STEP = 3;
-const FURTHEST_FROM_ARC = 42;
-const SHARES = [0.5, 0.42, 0.58, 0.34, 0.66, 0.26, 0.74];
-const COST_OF_LEANING = 70;
+const FURTHEST_FROM_ARC = 36;
+const SHARES = evenSteps(0.1, 0.9, 10);
+const COST_OF_LEANING = 12;
 
 /** A narrow angle needs a longer radius for its arc to be seen. */
 export function arcRadius({ sweep, room }) {
@@ -16,21 +16,28 @@ export function arcRadius({ sweep, room }) {
   return Math.min(wanted, 0.45 * room);
 }
 
-/** Centres inside the opening, nearest the vertex and the bisector first. */
-function placesInside({ center, from, sweep, room }, radius, size) {
-  const furthest = Math.min(0.72 * room, radius + FURTHEST_FROM_ARC + size.width / 2);
-  const nearest = Math.min(furthest, radius + Math.min(size.width, size.height) / 2 + 2);
-  const steps = evenSteps(nearest, furthest, Math.ceil((furthest - nearest) / LABEL_STEP) + 1);
-  return steps
-    .flatMap((reach) =>
-      SHARES.map((share) => ({
-        reach,
-        share,
-        cost: reach + COST_OF_LEANING * Math.abs(share - 0.5),
-      })),
-    )
-    .sort((first, second) => first.cost - second.cost)
-    .map(({ reach, share }) => moved(center, directionAt(from + share * sweep), reach));
+/** Centres inside the opening, first those that bring the label's edge nearest the arc's middle. */
+function placesInside({ center, from, sweep, room }, radius, { width, height }) {
+  const [arcX, arcY] = moved(center, directionAt(from + sweep / 2), radius);
+  const places = [];
+  for (const share of SHARES) {
+    const direction = directionAt(from + share * sweep);
+    const leaning = COST_OF_LEANING * Math.abs(share - 0.5);
+    for (
+      let reach = radius + Math.min(width, height) / 2;
+      reach < 0.8 * room;
+      reach += LABEL_STEP
+    ) {
+      const [x, y] = moved(center, direction, reach);
+      const gap = Math.hypot(
+        Math.max(0, Math.abs(x - arcX) - width / 2),
+        Math.max(0, Math.abs(y - arcY) - height / 2),
+      );
+      if (gap > FURTHEST_FROM_ARC) break;
+      places.push({ at: [x, y], cost: gap + leaning });
+    }
+  }
+  return places.sort((first, second) => first.cost - second.cost).map(({ at }) => at);
 }
 
 /** Inside the angle if it fits, a size smaller if need be, and otherwise on a leader. */

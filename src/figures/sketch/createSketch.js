@@ -1,5 +1,5 @@
 import { colors } from '../../theme/index.js';
-import { clipSegment, crossesBox, overlapArea, padded } from '../boxes.js';
+import { clipSegment, containsBox, crossesBox, overlapArea, padded } from '../boxes.js';
 import { fixedLabel } from '../labels.js';
 
 import { dotMark, mark } from './marks.js';
@@ -26,7 +26,8 @@ export const besideLine = (size, anchor, normal, gap = GAP) =>
 
 /** The centre for a box whose edge is `gap` from `anchor` in this direction. */
 export function besidePoint({ width, height }, anchor, direction, gap) {
-  const toEdge = Math.min(width / Math.abs(direction[0]), height / Math.abs(direction[1])) / 2;
+  const [across, down] = direction.map((part) => Math.abs(part) + Number.EPSILON);
+  const toEdge = Math.min(width / across, height / down) / 2;
   return moved(anchor, direction, gap + toEdge);
 }
 
@@ -36,8 +37,8 @@ const centeredOn = (label, [x, y]) => ({
   y: y - label.height / 2,
 });
 
-/** Collects marks, and puts each label in the first of its places that nothing else touches. */
-export function createSketch(measure) {
+/** Collects marks, and puts each label in the first of its places that is clear, and within any `bounds`. */
+export function createSketch(measure, bounds) {
   const marks = [];
   const labels = [];
   const faults = [];
@@ -55,6 +56,7 @@ export function createSketch(measure) {
   }
 
   function isClear(label) {
+    if (bounds && !containsBox(bounds, label)) return false;
     const touches = ({ box, points }) =>
       overlapArea(box, label) > 0 && (!points || crossesBox(points, padded(label, 0.5)));
     const withAir = padded(label, AIR_BETWEEN_LABELS);

@@ -100,3 +100,9 @@ export function highlightedFaces({ shape, flipped, highlight = [] }, { round }) 
   const meanings = { base: isTent ? 'front' : levelBase, side: round ? 'side' : flatSides };
   return [...new Set(highlight.flatMap((name) => meanings[name] ?? name))];
 }
+
+/** The highlighted faces that show from behind. All the sides together would cover the bases. */
+export function facesSeenThrough(solid, body) {
+  const highlight = solid.highlight?.filter((name) => name !== 'side');
+  return highlightedFaces({ ...solid, highlight }, body);
+}

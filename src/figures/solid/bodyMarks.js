@@ -1,16 +1,10 @@
 import { colors } from '../../theme/index.js';
 import { SHORT_DASHES, closed, fillMark, mark } from '../sketch/marks.js';
 
-import { filledTo, highlightedFaces } from './bodies.js';
+import { facesSeenThrough, filledTo, highlightedFaces } from './bodies.js';
 import { cutLinesOf, edgesOf, facetsOf, normalOf } from './surface.js';
 import { amountAlong } from './view.js';
 import { outlineOf, splitByVisibility, uncovered } from './visibility.js';
-
-export const PAINTS = {
-  body: colors.rustTint,
-  highlight: colors.blueBright,
-  water: colors.blueBright,
-};
 
 const PENS = {
   seen: { stroke: colors.rustDark, strokeWidth: 1.75 },
@@ -22,18 +16,20 @@ const PENS = {
 /** Flat colour for the still picture. The lit picture paints these surfaces itself. */
 export function drawSurfaces(sketch, placed) {
   const { key, solid, body, axes, project, outline } = placed;
-  sketch.draw(fillMark(`${key} body`, [outline], PAINTS.body, 0.7));
+  sketch.draw(fillMark(`${key} body`, [outline], colors.rustTint));
   if (solid.level) {
     const water = outlineOf(filledTo(body, solid.level), placed);
-    sketch.draw(fillMark(`${key} water`, [water], PAINTS.water, 0.35));
+    sketch.draw(fillMark(`${key} water`, [water], colors.blueTint));
   }
+  const seenThrough = facesSeenThrough(solid, body);
   for (const face of highlightedFaces(solid, body)) {
     const isShown = ({ name, corners }) =>
-      name === face && (name !== 'side' || amountAlong(axes.toViewer, normalOf(corners)) > 0);
+      name === face &&
+      (seenThrough.includes(name) || amountAlong(axes.toViewer, normalOf(corners)) > 0);
     const rings = facetsOf(body)
       .filter(isShown)
       .map(({ corners }) => corners.map(project));
-    sketch.draw(fillMark(`${key} ${face} face`, rings, PAINTS.highlight, 0.4));
+    sketch.draw(fillMark(`${key} ${face} face`, rings, colors.blueTint));
   }
 }
 

@@ -12,7 +12,6 @@ import {
 import {
   between,
   directionTo,
-  distance,
   dotProduct,
   moved,
   normalAwayFrom,
@@ -25,15 +24,21 @@ import { isWithin } from './visibility.js';
 const BRACKET_OFFSET = 10;
 const CORNER_SIZE = 8;
 const SHARES = [0.5, 0.58, 0.42, 0.66, 0.34, 0.74, 0.26];
+const FITS = [
+  { size: SKETCH_LABEL_SIZE, gap: 4 },
+  { size: LABEL_SIZE, gap: 1.5 },
+];
 
 /** Of several equal edges, one on the outline, as far to the wanted side as there is. */
-function outerMarks({ edges, side }, { body, project, outline }) {
+function outerMarks({ edges, side }, { body, project, outlines }) {
   const middle = project([0, body.height / 2, 0]);
   const [best] = edges
     .map((edge) => {
       const ends = edge.map(project);
       const normal = normalAwayFrom(ends, middle);
-      const isInside = isWithin(outline, moved(between(...ends), normal, 1));
+      const isInside = outlines.some((outline) =>
+        isWithin(outline, moved(between(...ends), normal, 1)),
+      );
       return { ends, normal, isInside, reach: dotProduct(between(...ends), side) };
     })
     .sort((first, second) => first.isInside - second.isInside || second.reach - first.reach);
@@ -41,12 +46,12 @@ function outerMarks({ edges, side }, { body, project, outline }) {
   return { lines, normals: [best.normal] };
 }
 
-function innerMarks({ line, squareTo, center }, { project, scale }) {
+function innerMarks({ line, squareTo, floor, center }, { project, scale }) {
   const ends = line.map(project);
   const normal = normalAwayFrom(ends, moved(ends[0], [-1, 1], 1));
   const armTo = (end) => scaled(directionTo(line[1], end), CORNER_SIZE / scale);
   return {
-    lines: [ends],
+    lines: floor ? [ends, [ends[1], project(squareTo)]] : [ends],
     normals: [normal, scaled(normal, -1)],
     corner: squareTo && squareCorner(line[1], armTo(line[0]), armTo(squareTo)).map(project),
     center: center && project(center),
@@ -64,7 +69,8 @@ export function drawDimensions(sketch, placed) {
       dimension,
       placed,
     );
-    const isHighlighted = solid.highlight?.includes(`${name}Label`);
+    // In a highlight, 'base' means the face and not a triangle's edge.
+    const isHighlighted = name !== 'base' && solid.highlight?.includes(name);
     const color = isHighlighted ? colors.blueDark : colors.ink;
     const pen = { stroke: color, strokeWidth: isHighlighted ? 2.5 : 1.25 };
 
@@ -76,13 +82,11 @@ export function drawDimensions(sketch, placed) {
 }
 
 export function labelDimension(sketch, { request, ends, normals }) {
-  const places = (size) =>
-    SHARES.flatMap((share) =>
-      normals.map((normal) =>
-        besideLine(size, between(...ends, share), normal, 1.5 + 2.5 * Math.abs(normal[0])),
+  const fits = ({ size, gap }) =>
+    sketch.tryLabel({ ...request, size }, (box) =>
+      SHARES.flatMap((share) =>
+        normals.map((normal) => besideLine(box, between(...ends, share), normal, gap)),
       ),
     );
-  const fitsAt = (size) => sketch.tryLabel({ ...request, size }, places);
-  if (distance(...ends) > 0 && [SKETCH_LABEL_SIZE, LABEL_SIZE].some(fitsAt)) return;
-  sketch.labelWithLeader(request, between(...ends, 0.6), normals[0]);
+  if (!FITS.some(fits)) sketch.labelWithLeader(request, between(...ends), normals[0]);
 }

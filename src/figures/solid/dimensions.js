@@ -6,7 +6,8 @@ import { RESTING_VIEW, axesOf } from './view.js';
 /*
  * Where each length of a solid is shown. One that can be measured from outside gives `edges`, all
  * of that length, and the `side` of the picture it prefers. One that runs across or through the
- * solid gives its `line`, and may have a `center` to mark or a point that it is `squareTo`.
+ * solid gives its `line`, and may have a `center` to mark or a point that it is `squareTo`, which
+ * is joined to its foot when that is out on the `floor`.
  */
 
 const BELOW = [0, 1];
@@ -51,15 +52,18 @@ function circleLevel({ shape, flipped, radius }, { body, isCovered }) {
   return isOnTop ? body.height : 0;
 }
 
-const acrossCircle = (from) => (solid, placed) => {
+function radius(solid, placed) {
   const center = onAxis(circleLevel(solid, placed));
-  return {
-    line: [from, 1].map((share) => moved(center, RESTING_RIGHT, share * solid.radius)),
-    center,
-  };
-};
+  return { line: [center, moved(center, RESTING_RIGHT, solid.radius)], center };
+}
 
-const ROUND = { radius: acrossCircle(0), diameter: acrossCircle(-1), level };
+/** It has no dot at the center, which would make its label look like the radius's. */
+function diameter(solid, placed) {
+  const [center, rim] = radius(solid, placed).line;
+  return { line: [between(rim, center, 2), rim] };
+}
+
+const ROUND = { radius, diameter, level };
 
 function coneEnds({ height, flipped }) {
   return flipped ? [onAxis(0), onAxis(height)] : [onAxis(height), onAxis(0)];
@@ -67,7 +71,7 @@ function coneEnds({ height, flipped }) {
 
 function coneHeight(solid) {
   const line = coneEnds(solid);
-  return { line, squareTo: moved(line[1], RESTING_RIGHT, solid.radius) };
+  return { line, squareTo: moved(line[1], RESTING_RIGHT, solid.radius), floor: true };
 }
 
 function coneSlant(solid, { axes }) {
@@ -78,6 +82,7 @@ function coneSlant(solid, { axes }) {
 const pyramidHeight = ({ length, height }) => ({
   line: [onAxis(height), onAxis(0)],
   squareTo: [length / 2, 0, 0],
+  floor: true,
 });
 
 function pyramidSlant({ height }, { body }) {

@@ -69,9 +69,9 @@ export function layoutSolid(figure, options) {
   return drawingOf(fitted.sketch, fitted);
 }
 
-/** The lines and labels of fitted solids in any view, and the `origins` of their bases. */
-export function turnedDrawing(fitted, view) {
-  const sketch = fitted.sketchOf({ view, scale: fitted.scale, lit: true });
+/** Fitted solids in any view, with the `origins` of their bases. When `lit`, only lines and labels. */
+export function turnedDrawing(fitted, view, { lit }) {
+  const sketch = fitted.sketchOf({ view, scale: fitted.scale, lit });
   const drawing = drawingOf(sketch, fitted);
   const keptInside = (label) => ({
     ...label,

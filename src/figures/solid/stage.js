@@ -75,13 +75,13 @@ export function placeSolids(figure, stage, { view, scale, gap }) {
     return members.map((member) => placeMember(member, { axes, pivot: at, scale }));
   });
 
+  const outlines = solids.map(({ outline }) => outline);
   const coversOf = (index) => {
     if (figure.arrangement !== 'stacked') return [];
-    const nearer = view.pitch > 0 ? solids.slice(index + 1) : solids.slice(0, index);
-    return nearer.map(({ outline }) => outline);
+    return view.pitch > 0 ? outlines.slice(index + 1) : outlines.slice(0, index);
   };
   return {
-    solids: solids.map((solid, index) => ({ ...solid, covers: coversOf(index) })),
+    solids: solids.map((solid, index) => ({ ...solid, outlines, covers: coversOf(index) })),
     frame: boxAround(boxes.flatMap(cornersOf)),
   };
 }

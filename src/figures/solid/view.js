@@ -1,9 +1,12 @@
-import { toRadians } from '../sketch/vectors.js';
+import { scaled, toRadians } from '../sketch/vectors.js';
 
 /* A view is a `yaw` about the upright axis, then a `pitch` that tips the top toward the viewer. */
 
-export const RESTING_VIEW = { yaw: toRadians(-28), pitch: toRadians(20) };
-export const MOST_PITCH = toRadians(40);
+export const RESTING_VIEW = { yaw: toRadians(-28), pitch: toRadians(22) };
+export const MOST_PITCH = toRadians(42);
+
+const UNNOTICED_TURN = toRadians(0.4);
+const GLIDE_SHARE = 0.3;
 
 export const turnedView = ({ yaw, pitch }, [across, down]) => ({
   yaw: yaw + across,
@@ -31,3 +34,12 @@ export const projector =
     origin[0] + scale * amountAlong(right, point),
     origin[1] - scale * amountAlong(up, point),
   ];
+
+export const isSameView = (first, second) =>
+  Math.hypot(first.yaw - second.yaw, first.pitch - second.pitch) < UNNOTICED_TURN;
+
+/** One frame of a glide that slows as it arrives. */
+export function viewToward(view, target) {
+  if (isSameView(view, target)) return target;
+  return turnedView(view, scaled([target.yaw - view.yaw, target.pitch - view.pitch], GLIDE_SHARE));
+}

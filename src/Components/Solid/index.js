@@ -1,0 +1,2 @@
+export { warmUpSolids } from './loadSolidCanvas';
+export * from './Solid';
