@@ -55,6 +55,17 @@ const textOf = (row) => (isOneToken(row) ? row[0].text : undefined);
 /** A listener can tell where a short part ends. A longer one needs a closing phrase. */
 const isShort = (row) => isOneToken(row[0]?.text === '−' ? row.slice(1) : row);
 
+/** The parentheses that a row starts with, and all that they hold. */
+function leadingBracket(row) {
+  if (row[0]?.text !== '(') return [];
+  let depth = 0;
+  const end = row.findIndex(({ text }) => {
+    depth += { '(': 1, ')': -1 }[text] ?? 0;
+    return depth === 0;
+  });
+  return row.slice(0, end + 1);
+}
+
 /** Reads a formula's `meaning` aloud. `say(name, values)` gives one translated phrase. */
 export function speakMath(meaning, say) {
   function speakPower(base, exponent) {
@@ -105,15 +116,15 @@ export function speakMath(meaning, say) {
   /** The words for what starts at `at`, and how many nodes they cover. */
   function speakFrom(row, at) {
     const [node, ...rest] = row.slice(at);
-    const upTo = (text) => rest.slice(0, rest.findIndex((next) => next.text === text) + 1);
+    const closingBar = rest.findIndex((next) => next.text === '|');
 
-    if (node.text === '|' && upTo('|').length > 1) {
-      const inner = upTo('|').slice(0, -1);
+    if (node.text === '|' && closingBar > 0) {
+      const inner = rest.slice(0, closingBar);
       return [say('absoluteValue', { value: speakRow(inner) }), inner.length + 2];
     }
     if (node.text === '$' && rest[0]?.kind === 'mn') return [`$${rest[0].text}`, 2];
-    if (FUNCTION_NAME.test(node.text) && rest[0]?.text === '(') {
-      const call = upTo(')');
+    const call = FUNCTION_NAME.test(node.text) ? leadingBracket(rest) : [];
+    if (call.length > 0) {
       const input = isShort(call.slice(1, -1)) ? call.slice(1, -1) : call;
       return [say('functionOf', { name: node.text, input: speakRow(input) }), call.length + 1];
     }

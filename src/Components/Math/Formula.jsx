@@ -5,7 +5,7 @@ import { AppText } from '@/Components/Common';
 import { colors } from '@/theme';
 import { wrapFormula } from '@/typeset/lines';
 
-import { Glyphs, boxOf } from './Glyphs';
+import { ALWAYS_FITS, Glyphs, boxOf } from './Glyphs';
 import { useSpoken } from './spoken';
 import { useTypesetter } from './typesetter';
 
@@ -36,6 +36,7 @@ function FittedFormula({ formula, em, color, bold, centered, style, ...props }) 
   const { width, above, below } = boxOf(wrapped, size);
 
   // The frame always asks for the full width, so wrapping never changes what is measured.
+  // The key measures again for a new formula, even if the frame's size stays the same.
   const measure = ({ nativeEvent: { layout } }) => {
     if (layout.width > 0) setRoom(layout.width < fullWidth - 1 ? layout.width : Infinity);
   };
@@ -44,10 +45,12 @@ function FittedFormula({ formula, em, color, bold, centered, style, ...props }) 
     <View
       accessible
       role="math"
-      onLayout={measure}
       style={[styles.frame, { width: fullWidth }, centered && styles.centered, style]}
       {...props}
     >
+      {fullWidth > ALWAYS_FITS && (
+        <View key={fullWidth} onLayout={measure} style={StyleSheet.absoluteFill} />
+      )}
       <View style={{ width, height: above + below }}>
         <Glyphs formula={wrapped} size={size} color={color} bold={bold} />
       </View>

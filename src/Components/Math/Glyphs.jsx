@@ -7,6 +7,9 @@ import { paintFormula } from '@/typeset/paint';
 /** Italic letters and the added weight reach a little outside a formula's box. */
 const BLEED = 2;
 
+/** No column is narrower than this, so shorter formulas need no measuring. */
+export const ALWAYS_FITS = 48;
+
 /** A formula's box in whole points, so that its baseline falls on a pixel as the text's does. */
 export function boxOf(formula, size) {
   return {

@@ -3,13 +3,11 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { breakFormula } from '@/typeset/lines';
 
-import { Glyphs, boxOf } from './Glyphs';
+import { ALWAYS_FITS, Glyphs, boxOf } from './Glyphs';
 
 /** The text font's spaces are narrow, so a formula adds a little to the one before it. */
 const SPACE_EMS = { before: 0.1, after: 0.25 };
 const CLEARANCE = 2;
-/** No column is narrower than this, so shorter formulas need no measuring. */
-const ALWAYS_FITS = 64;
 
 /**
  * A formula in a sentence, with the text that clings to it. It moves to the next line whole.

@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ScreenBody } from '@/Components/Common';
 import { Figure } from '@/Components/Figure';
 import { useSpoken, warmProse } from '@/Components/Math';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { MAX_COLUMN_WIDTH, space } from '@/theme';
 
 import { EarlierLines } from './EarlierLines';
@@ -23,16 +24,15 @@ export function WorkedExample({ steps, index, onIndexChange, onBack, onDone, onO
   const [replays, setReplays] = useState(0);
   const [returnedTo, setReturnedTo] = useState(null);
   const { scrollRef, follow, letGo } = useFollowStep(`${index} ${replays}`, !reducedMotion);
+  useAnnouncement(spoken(`${steps[index].caption}\n${mathAsProse(steps[index])}`));
 
   useEffect(() => {
     warmProse(steps.flatMap((step) => [mathAsProse(step), step.caption]));
   }, [steps]);
 
   const goTo = (target) => {
-    const step = steps[target];
     setReturnedTo(target < index ? target : null);
     onIndexChange(target);
-    AccessibilityInfo.announceForAccessibility(spoken(`${step.caption}\n${mathAsProse(step)}`));
   };
   const replay = () => {
     setReturnedTo(null);
