@@ -6,12 +6,12 @@ const scene = (backdrop, props, more) => ({
   ...more,
 });
 
-/** Scenes as lessons write them, which between them use every backdrop and every kind of mark. */
+/** Scenes as the app reads them, which between them use every backdrop and every kind of mark. */
 export const sampleScenes = {
   scooter: scene('street', [
     { prop: 'scooter', at: 28 },
     { prop: 'teen', on: 'scooter', pose: 'ride', says: 'My ride cost $17.' },
-    { prop: 'sign', at: 76, text: '$3 to unlock\n$2 a mile' },
+    { prop: 'sign', at: 76, text: ['$3 to unlock', '$2 a mile'] },
   ]),
   cold: scene('winter', [
     { prop: 'thermometer', id: 'noon', at: 14, level: 0.7, label: '5°F at noon' },
@@ -32,7 +32,7 @@ export const sampleScenes = {
     { prop: 'teen', at: 16, look: 4, pose: 'point' },
     { prop: 'sneaker', at: 50, tag: '$60' },
     { prop: 'shirt', at: 84, tag: '$18' },
-    { prop: 'poster', at: 58, up: 32, text: '25% off\ntoday', color: 'red' },
+    { prop: 'poster', at: 58, up: 32, text: ['25% off', 'today'], color: 'red' },
   ]),
   dive: scene(
     'sea',
@@ -71,7 +71,7 @@ export const sampleScenes = {
   ),
   views: scene('desk', [
     { prop: 'teen', at: 18, look: 3, pose: 'cheer' },
-    { prop: 'laptop', at: 60, text: 'Day 1: \\(2^3\\) views\nDay 2: \\(2^5\\) views' },
+    { prop: 'laptop', at: 60, text: ['Day 1: \\(2^3\\) views', 'Day 2: \\(2^5\\) views'] },
     { prop: 'mug', at: 93, size: 0.7 },
   ]),
   concert: scene('stage', [
@@ -100,7 +100,7 @@ export const sampleScenes = {
   smoothies: scene('cafe', [
     { prop: 'cup', at: 18, count: 3, size: 0.9, tag: '$4 each' },
     { prop: 'teen', at: 52, look: 6, pose: 'shrug' },
-    { prop: 'receipt', at: 86, text: 'Tip $2\nTotal ?' },
+    { prop: 'receipt', at: 86, text: ['Tip $2', 'Total ?'] },
   ]),
   quiz: scene('classroom', [
     { prop: 'teen', at: 14, look: 7, pose: 'wheelchair' },
@@ -130,7 +130,7 @@ export const sampleScenes = {
     { prop: 'teen', at: 14, look: 8, pose: 'phone' },
     { prop: 'table', at: 48, size: 0.9 },
     { prop: 'piggyBank', on: 'table', text: '$40' },
-    { prop: 'phone', at: 84, up: 8, text: '+$15\na week' },
+    { prop: 'phone', at: 84, up: 8, text: ['+$15', 'a week'] },
   ]),
   wheel: scene('night', [
     { prop: 'ferrisWheel', at: 28, height: '40 m' },

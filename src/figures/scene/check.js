@@ -16,7 +16,8 @@ const MOST_IN_A_MIX = 20;
 
 const oneOf = (named) => z.enum(Object.keys(named));
 const whole = (least, most) => z.int().min(least).max(most);
-const words = z.union([prose, z.number()]);
+const line = z.union([prose, z.number()]);
+const words = z.union([line, z.array(line).min(1)]);
 const across = z.number().min(0).max(100);
 const place = z.union([z.string(), z.tuple([across, z.number()])]);
 

@@ -6,7 +6,7 @@ import { arrange } from './arrange.js';
 import { backdrops } from './backdrops/index.js';
 import { CANVAS, USUAL_GROUND, centerOf } from './canvas.js';
 import { placeCaptions } from './captions.js';
-import { arrowMarks, propMarks, ringMark } from './marks.js';
+import { arrowMarks, propMarks, ringMarks } from './marks.js';
 import { toPaths } from './parts.js';
 import { sceneFaults } from './sceneFaults.js';
 
@@ -14,6 +14,7 @@ const TEXT_SIZE = 13.5;
 // A long translation is set smaller before it is allowed to crowd the picture.
 const SQUEEZES = [0.92, 0.84];
 
+const asProse = (lines) => [lines].flat().join('\n');
 const partsOf = (things) => things.map((thing) => thing.parts);
 
 function compose({ backdrop: name, props, arrows = [], rings = [], notes = [] }, measure) {
@@ -23,7 +24,7 @@ function compose({ backdrop: name, props, arrows = [], rings = [], notes = [] },
   const marks = [
     ...actors.flatMap((actor) => propMarks(actor, actors)),
     ...arrows.flatMap((arrow) => arrowMarks(arrow, setting)),
-    ...rings.map((ring) => ringMark(ring, setting)),
+    ...rings.flatMap((ring) => ringMarks(ring, setting)),
   ];
   const captions = placeCaptions({ actors, marks, notes }, setting);
   const layers = [
@@ -38,13 +39,13 @@ function compose({ backdrop: name, props, arrows = [], rings = [], notes = [] },
 function drawWithText(size, figure, { width, measure }) {
   const zoom = width / CANVAS.width;
   const { layers, captions, faults } = compose(figure, (text, maxWidth) => {
-    const extent = measure(String(text), size, { bold: true, maxWidth: maxWidth * zoom });
+    const extent = measure(asProse(text), size, { bold: true, maxWidth: maxWidth * zoom });
     return { width: extent.width / zoom, height: extent.height / zoom };
   });
   const toLabel = ({ text, box, maxWidth, color }, index) => {
     const anchor = centerOf(box).map((part) => part * zoom);
     const look = { size, color, bold: true, maxWidth: maxWidth * zoom };
-    return fixedLabel({ key: `caption ${index}`, text: String(text), anchor, ...look }, measure);
+    return fixedLabel({ key: `caption ${index}`, text: asProse(text), anchor, ...look }, measure);
   };
   return {
     width,

@@ -151,16 +151,9 @@ export function arrowMarks(arrow, setting) {
   return angle === undefined ? [line] : [line, angleMark(from, to, angle)];
 }
 
-export function ringMark({ around, radius, label }, setting) {
+export function ringMarks({ around, radius, label }, setting) {
   const { point } = endOf(around, 'dotted', setting);
-  const rim = arcPoints(point, radius * STEP, 0, 2 * Math.PI);
-  return {
-    parts: drawLine(rim, ARROW_STYLES.dotted),
-    outline: [rim],
-    text: label,
-    anchors: [SIDES.above, SIDES.right, SIDES.left, SIDES.below].map((toward) => ({
-      anchor: point.map((middle, axis) => middle + toward[axis] * radius * STEP),
-      toward,
-    })),
-  };
+  const rim = arcPoints(point, radius * STEP, -Math.PI, Math.PI);
+  const ring = { parts: drawLine(rim, ARROW_STYLES.dotted), outline: [rim] };
+  return label === undefined ? [ring] : [ring, straightMark(point, rim[0], 'arrow', label)];
 }
