@@ -10,6 +10,7 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   backgroundColor,
+  icon: '../assets/icon.png',
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single' },
+  web: { output: 'single', favicon: '../assets/favicon.png' },
 };

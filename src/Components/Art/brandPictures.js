@@ -23,11 +23,12 @@ const pine = (x, y, scale, color) =>
 
 export const brandMark = () => ({
   lip: flat(box(0, 0, 64, 64, 17), colors.rustDark),
-  face: flat(box(2, 2, 60, 56, 15), colors.cream1),
-  sun: flat(disc(22, 21, 8.5), paint.orange),
+  face: flat(box(2, 2, 60, 57, 15), colors.rustBright),
+  flag: flat('M42 10L55 15L42 20Z', paint.yellow),
+  pole: band('M42 10.5V29', colors.cream1, 2.6),
   steps: flat(
-    `M3.2 49H14${stairs(3, 16, 8, 3)}V43Q61 57 47 58H17Q7 57.5 3.2 49Z`,
-    colors.rustBright,
+    `M13 49q-3 0 -3 -3v-1q0 -3 3 -3h10.5${stairs(2, 13.5, 7, 3)}q3 0 3 3V46q0 3 -3 3Z`,
+    colors.cream1,
   ),
 });
 

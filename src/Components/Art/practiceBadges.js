@@ -33,8 +33,8 @@ export const practiceBadges = {
     broom: tilted(
       {
         handle: tube('M0 -24V2', paint.darkWood, 3),
-        bristles: solid('M-6 5Q-11 13 -11 23H11Q11 13 6 5Z', paint.yellow),
-        strands: ink('M-5 23L-4 15M0 23V13M5 23L4 15', 1.2),
+        bristles: solid('M-6 5Q-11 13 -11 20H11Q11 13 6 5Z', paint.yellow),
+        strands: ink('M-5 20L-4 14M0 20V12M5 20L4 14', 1.2),
         binding: solid(box(-7, 1, 14, 6, 2), paint.red),
       },
       36,
