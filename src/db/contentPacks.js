@@ -8,6 +8,8 @@ export function savePack(tx, { sha256, language, version, sizeBytes, status, dow
   return upsertRow(tx, 'contentPacks', row);
 }
 
+export const deleteAllPacks = (tx) => tx.run('DELETE FROM contentPacks');
+
 export const deletePacks = (tx, language) =>
   tx.run('DELETE FROM contentPacks WHERE language = ?', [language]);
 

@@ -15,6 +15,8 @@ export const device = {
   openDatabase: () => openDatabaseAsync('gentle-slope.db'),
   settings: AsyncStorage,
   fetch,
+  // Backups need to see their progress, which axios reports for uploads only over XMLHttpRequest.
+  transferAdapter: 'xhr',
   sha256,
   now: () => Date.now(),
   newId: randomUUID,

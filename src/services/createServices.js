@@ -1,6 +1,7 @@
 import { openDatabase } from '@/db/database';
 
 import { createApiClient } from './api/apiClient';
+import { openAccountServices } from './backup/openAccountServices';
 import { createLedger } from './ledger';
 import { createLessonService } from './lessonService';
 import { createPackService } from './packs/packService';
@@ -17,7 +18,8 @@ export async function createServices(platform) {
   await packs.openInstalled();
 
   const ledger = createLedger({ platform, packs });
-  const shared = { db, platform, client, packs, ledger };
+  const { backup, deletion } = await openAccountServices({ db, platform, client, packs, ledger });
+  const shared = { db, platform, client, packs, ledger, backup };
 
   return {
     now: platform.now,
@@ -25,7 +27,11 @@ export async function createServices(platform) {
     random: platform.random,
     onDataChanged: db.onCommit,
     onRecorded: ledger.onRecorded,
+    about: { appVersion: platform.appVersion, privacyUrl: `${platform.apiUrl}/privacy` },
+    purchases: platform.purchases,
     packs,
+    backup,
+    deletion,
     profile: createProfileService(shared),
     lessons: createLessonService(shared),
     practice: createPracticeService(shared),

@@ -27,3 +27,8 @@ export function createMemorySettings() {
     clear: async () => items.clear(),
   };
 }
+
+export function createMemoryTokens() {
+  const { getItem, setItem, removeItem } = createMemorySettings();
+  return { get: getItem, set: setItem, remove: removeItem };
+}

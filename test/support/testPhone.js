@@ -3,7 +3,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { seededRandom } from '@/rules/random';
 import { createServices } from '@/services/createServices';
 
-import { createMemoryFiles, createMemorySettings } from './memoryStores';
+import { createMemoryFiles, createMemorySettings, createMemoryTokens } from './memoryStores';
 import { API_URL, createPackHost } from './packHost';
 import { openSqlite } from './sqlite';
 
@@ -27,6 +27,11 @@ export async function createTestPhone(overrides) {
       fetch: host.fetch,
       files: createMemoryFiles(),
       settings: createMemorySettings(),
+      tokens: createMemoryTokens(),
+      transferAdapter: 'fetch',
+      network: { isOffline: async () => false, onReconnect: () => () => {} },
+      signIn: async () => null,
+      purchases: { storeUrl: 'https://store.test', check: async () => 'owned' },
       openDatabase: async () => sqlite,
       sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
       now: () => phone.time,

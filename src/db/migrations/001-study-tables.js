@@ -8,7 +8,10 @@ export const studyTables = `
     xp INTEGER NOT NULL DEFAULT 0 CHECK (xp >= 0),
     lastActiveDate TEXT,
     remoteUserId TEXT,
-    lastBackupAt TEXT
+    lastBackupAt TEXT,
+    backupRevision INTEGER,
+    nextUploadId TEXT,
+    signedOut INTEGER NOT NULL DEFAULT 0
   );
 
   CREATE TABLE attempts (

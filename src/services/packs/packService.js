@@ -2,6 +2,7 @@ import { createStore } from 'zustand';
 
 import { openPack, openStarter } from '@/course';
 import {
+  deleteAllPacks,
   deletePacks,
   deleteUnfinishedPacks,
   isTestActive,
@@ -29,6 +30,7 @@ export function createPackService({ db, platform, client }) {
   }));
   // Downloads and removals take turns, so one never sweeps away the file of another.
   const inTurn = createQueue();
+  let isRemovingAll = false;
 
   async function refreshPacks() {
     // After a kill, only the file knows how far its download came.
@@ -85,9 +87,10 @@ export function createPackService({ db, platform, client }) {
     const { language, sizeBytes } = pack;
     await noteUnfinished(pack, 'downloading');
     try {
-      const course = await obtainPack(platform, pack, (downloadedBytes) =>
-        store.setState({ transfer: { language, sizeBytes, downloadedBytes } }),
-      );
+      const course = await obtainPack(platform, pack, (downloadedBytes) => {
+        if (isRemovingAll) throw new CodedError('stopped');
+        store.setState({ transfer: { language, sizeBytes, downloadedBytes } });
+      });
       await changeInstalled(async (tx) => {
         await deletePacks(tx, language);
         await savePack(tx, { ...pack, status: 'ready', downloadedBytes: sizeBytes });
@@ -123,6 +126,17 @@ export function createPackService({ db, platform, client }) {
         await openInstalled();
         await sweepFiles();
       }),
+
+    /** For deleting all data, so it stops a download and does not wait for a test to end. */
+    removeAll() {
+      isRemovingAll = true;
+      return inTurn(async () => {
+        isRemovingAll = false;
+        await db.write(deleteAllPacks);
+        await openInstalled();
+        await sweepFiles();
+      });
+    },
   };
 }
 

@@ -12,6 +12,7 @@ import lesson from './lesson.json';
 import math from './math.json';
 import plan from './plan.json';
 import practice from './practice.json';
+import privacy from './privacy.json';
 import profile from './profile.json';
 import progress from './progress.json';
 import question from './question.json';
@@ -37,6 +38,7 @@ export default {
   math,
   plan,
   practice,
+  privacy,
   profile,
   progress,
   question,
