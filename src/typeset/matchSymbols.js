@@ -1,7 +1,7 @@
 import { isRelation, opens } from './operators.js';
 
 const isValue = ({ kind }) => kind === 'mn' || kind === 'mi';
-const onOneSide = (a, b) => !a.side || !b.side || a.side === b.side;
+export const onOneSide = (a, b) => !a.side || !b.side || a.side === b.side;
 
 /** The width tells apart fraction bars, and brackets of different heights. */
 const shapeOf = ({ text, left, right, scale, kind }) =>
@@ -66,7 +66,8 @@ export function matchSymbols(symbolsBefore, symbolsAfter) {
   // the 3 that 6 − 3 comes to is not the 3 that was subtracted.
   const reappears = (old) => after.some((symbol) => free.has(symbol) && symbol.text === old.text);
   const usedUp = before.filter((old) => free.has(old) && old.kind === 'mn' && !reappears(old));
-  pairRuns((_a, b) => b.kind !== 'mn' || !usedUp.some((old) => onOneSide(old, b)));
+  const isNearArithmetic = (symbol) => usedUp.some((old) => onOneSide(old, symbol));
+  pairRuns((a, b) => b.kind !== 'mn' || ![a, b].some(isNearArithmetic));
 
   return sources;
 }

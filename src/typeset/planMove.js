@@ -1,16 +1,26 @@
-import { matchSymbols } from './matchSymbols.js';
+import { matchSymbols, onOneSide } from './matchSymbols.js';
 import { edgesOf } from './outlines.js';
 
 const SAME_JOURNEY = 0.05;
-/** A term that changes sides passes over the equals sign one way, and under it the other. */
-const HOP_EMS = { 'left right': -0.9, 'right left': 0.9 };
+const HOP_EMS = 0.9;
+const HEADROOM_EMS = 0.25;
 
 const isSameJourney = (a, b) =>
   Object.keys(a).every((part) => Math.abs(a[part] - b[part]) < SAME_JOURNEY);
 
 /** A taller old line starts lower, by this many points, so that it stays clear of the caption. */
 const dropOf = (before, after) =>
-  Math.max(0, Math.round(before.height * before.size - (after.height + 0.5) * after.size));
+  Math.max(0, Math.round(before.height * before.size - (after.height + HEADROOM_EMS) * after.size));
+
+/**
+ * A term that changes sides goes round the equals sign: over it rightward and under it leftward,
+ * so that two never collide. One that joins or leaves a denominator is low already, and dips.
+ */
+function hopOf(source, target) {
+  if (onOneSide(source, target)) return 0;
+  if ([source, target].some(({ y, baseline }) => y > baseline)) return HOP_EMS / 2;
+  return target.side === 'right' ? -HOP_EMS : HOP_EMS;
+}
 
 function journeyOf(source, before, target, after) {
   const scale = (source.scale * before.size) / (target.scale * after.size);
@@ -22,7 +32,7 @@ function journeyOf(source, before, target, after) {
     dx: fromX - toX * scale,
     dy: fromY + dropOf(before, after) - toY * scale,
     scale,
-    hop: (HOP_EMS[`${source.side} ${target.side}`] ?? 0) * after.size,
+    hop: hopOf(source, target) * after.size,
   };
 }
 

@@ -41,7 +41,8 @@ export function StepMath({ previous, step, width, still }) {
 const styles = StyleSheet.create({
   stage: {
     minHeight: 52,
-    paddingVertical: space.sm,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
     alignItems: 'center',
     justifyContent: 'center',
   },
