@@ -18,11 +18,20 @@ function isWithin([x, y], [x0, x1, y0, y1]) {
 
 /** Heights are compared loosely: where a curve is vertical, rounding in x is magnified in y. */
 export function withoutRepeats(points, [x0, x1, y0, y1]) {
-  const isSame = ([ax, ay], [bx, by]) =>
-    isClose(ax, bx, x1 - x0) && Math.abs(ay - by) <= 1e-7 * (y1 - y0);
-  return points.filter(
-    ({ at }, index) => points.findIndex((other) => isSame(at, other.at)) === index,
+  const columns = [];
+  for (const point of points
+    .map(({ at }, index) => ({ at, index }))
+    .sort((a, b) => a.at[0] - b.at[0])) {
+    const column = columns.at(-1);
+    if (column && isClose(column[0].at[0], point.at[0], x1 - x0)) column.push(point);
+    else columns.push([point]);
+  }
+  const repeats = (point, other) =>
+    other.index < point.index && Math.abs(other.at[1] - point.at[1]) <= 1e-7 * (y1 - y0);
+  const firsts = columns.flatMap((column) =>
+    column.filter((point) => !column.some((other) => repeats(point, other))),
   );
+  return firsts.sort((a, b) => a.index - b.index).map(({ index }) => points[index]);
 }
 
 /**

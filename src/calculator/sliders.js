@@ -17,10 +17,12 @@ export function readSlider(texts, angle) {
   );
   const given = (part) => read.values[parts.indexOf(part)] ?? SLIDER_DEFAULTS[part];
 
-  const value = given('value');
   const isOrdered = given('min') < given('max');
-  const min = Math.min(value, isOrdered ? given('min') : SLIDER_DEFAULTS.min);
-  const max = Math.max(value, isOrdered ? given('max') : SLIDER_DEFAULTS.max);
+  const [from, to] = ['min', 'max'].map((end) => (isOrdered ? given(end) : SLIDER_DEFAULTS[end]));
+  const value = parts.includes('value')
+    ? given('value')
+    : Math.max(from, Math.min(to, given('value')));
+  const [min, max] = [Math.min(value, from), Math.max(value, to)];
   const step = given('step') > 0 ? given('step') : niceStep((max - min) / NOTCHES);
 
   const problem = (!isOrdered && 'rangeOrder') || (given('step') <= 0 && 'stepNotPositive');

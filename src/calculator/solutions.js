@@ -1,3 +1,4 @@
+import { findBreaks } from './curves/breaks.js';
 import { solve } from './curves/solve.js';
 import { bind } from './expression/bind.js';
 import { compile } from './expression/compile.js';
@@ -8,9 +9,26 @@ const MOST_LISTED = 6;
 /** Wider and wider searches, so that a solution off the screen is found too. */
 const REACHES = [10, 400, 1e5, 1e12];
 const SEARCH = { steps: 48, depth: 4 };
-const PROBES = [-23.7, -7.3, -2.9, -1.37, -0.61, -0.23, 0.19, 0.53, 1.41, 3.3, 8.9, 27.1];
+// Irrational, so that none is a solution by chance.
+const PROBES = [-23, -7, -3, -1, 0.5, 2, 9, 27].map((x) => x * Math.LN2 * Math.SQRT2);
+const BESIDE = [-0.2, -0.1, 0.1, 0.2].map((x) => x * Math.LN2);
 
 export const isEquationInX = (row) => row.kind === 'equation' && !uses(row.field, 'y');
+
+/** 'all' or 'interval' when the tree is zero along a whole stretch. Only a break can end one. */
+function extentOfIdentity(tree) {
+  const f = compile(tree);
+  const breaks = [REACHES[0], REACHES[2]].flatMap((reach) =>
+    findBreaks([tree], [-reach, reach], SEARCH),
+  );
+  const besideBreaks = breaks
+    .filter(({ kind }) => kind !== 'gap')
+    .flatMap(({ x }) => BESIDE.map((offset) => x + offset));
+  const probes = [...PROBES, ...besideBreaks].filter((x) => Number.isFinite(f(x)));
+  const holds = (x) => vanishesAt(tree, x);
+  if (probes.length > 1 && probes.every(holds)) return 'all';
+  return breaks.length && probes.filter(holds).length > 1 ? 'interval' : null;
+}
 
 /**
  * The solutions of an equation in x alone, as `{ kind, values }`. The kind is 'listed', 'none',
@@ -18,10 +36,8 @@ export const isEquationInX = (row) => row.kind === 'equation' && !uses(row.field
  */
 export function solutionsOf(row, settings) {
   const tree = bind(row.field, settings);
-  const f = compile(tree);
-  const probes = PROBES.map((x) => x * Math.SQRT1_2).filter((x) => Number.isFinite(f(x)));
-  const holding = probes.filter((x) => vanishesAt(tree, x)).length;
-  if (holding > 1) return { kind: holding === probes.length ? 'all' : 'interval', values: [] };
+  const extent = extentOfIdentity(tree);
+  if (extent) return { kind: extent, values: [] };
 
   const found = [];
   for (const [index, reach] of REACHES.entries()) {

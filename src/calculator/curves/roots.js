@@ -56,8 +56,19 @@ function stopsFor(tree, f, range, { grid, turns, breaks }) {
   return [
     ...aroundBreaks,
     ...turns.map((x) => stopAt(x, 'turn')),
-    ...[...grid, ...betweenBreaks].map((x) => stopAt(x, 'grid')),
+    ...[...grid, ...betweenBreaks].map((x) => ({ x, role: 'grid', y: f(x) })),
   ].sort((a, b) => a.x - b.x);
+}
+
+/** Zeroes the grid's stops that are only rounding error, where that could change the result. */
+function clearNoise(tree, stops) {
+  const clearBeside = (stop, neighbour) => {
+    const couldMatter = stop.role === 'grid' && stop.y && stop.y * neighbour.y <= 0;
+    if (couldMatter && vanishesAt(tree, stop.x)) stop.y = 0;
+  };
+  for (let index = 1; index < stops.length; index += 1) clearBeside(stops[index], stops[index - 1]);
+  for (let index = stops.length - 2; index >= 0; index -= 1)
+    clearBeside(stops[index], stops[index + 1]);
 }
 
 /** Neighbouring stops that are all zero are one root, unless the curve lies along the axis. */
@@ -66,6 +77,18 @@ function rootOfRun(run) {
   const [[atBreak], [atTurn]] = [withRole('break'), withRole('turn')];
   if (withRole('grid').length > 1) return atTurn && !atBreak ? atTurn.x : null;
   return (atBreak ?? atTurn ?? run[0]).x;
+}
+
+/** Roots with nothing but rounding error between them are one root. */
+function withoutEchoes(tree, f, roots) {
+  const kept = [];
+  for (const x of roots) {
+    const last = kept.at(-1) ?? NaN;
+    const isEcho = [0.2, 0.5, 0.8].every((share) => vanishesAt(tree, last + share * (x - last)));
+    if (!isEcho) kept.push(x);
+    else if (Math.abs(f(x)) < Math.abs(f(last))) kept[kept.length - 1] = x;
+  }
+  return kept;
 }
 
 /** Prefers 4 to 3.9999999999999987 when it is as good a root. */
@@ -91,8 +114,10 @@ export function findRoots(tree, range, { steps, depth, breaks = [] }) {
       ? findRoots(slope, range, { steps, depth: depth - 1, breaks })
       : [];
   const affordable = Math.max(FEWEST_STEPS, Math.round((steps * SEARCH_EFFORT) / tree.size));
-  const grid = gridOver(range, Math.min(steps, affordable));
+  const isLine = slope && isNumber(slope);
+  const grid = gridOver(range, isLine ? FEWEST_STEPS : Math.min(steps, affordable));
   const stops = stopsFor(tree, f, range, { grid, turns, breaks });
+  clearNoise(tree, stops);
 
   const roots = [];
   let run = [];
@@ -108,5 +133,6 @@ export function findRoots(tree, range, { steps, depth, breaks = [] }) {
 
   const gaps = breaks.filter(({ kind }) => kind === 'gap');
   const isGap = (x) => gaps.some((gap) => Math.abs(gap.x - x) <= reachOf(x, range));
-  return roots.filter((x) => x !== null && !isGap(x)).map((x) => polished(f, x));
+  const real = roots.filter((x) => x !== null && !isGap(x));
+  return withoutEchoes(tree, f, real).map((x) => polished(f, x));
 }

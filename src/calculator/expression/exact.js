@@ -1,5 +1,5 @@
 // Arithmetic on typed numbers is done in fractions, so 1000000.1 − 1000000 is exactly 0.1.
-import Fraction from 'fraction.js';
+import { Fraction } from 'fraction.js';
 
 import { isNumber, node, number } from './tree.js';
 
@@ -17,6 +17,14 @@ function wholePower(base, exponent) {
   return isSmallWhole && fits && !base.equals(0) ? base.pow(count) : null;
 }
 
+function perfectRoot(square) {
+  const [top, bottom] = [square.n, square.d].map((term) =>
+    BigInt(Math.round(Math.sqrt(Number(term)))),
+  );
+  const root = new Fraction(top, bottom);
+  return root.mul(root).equals(square) ? root : null;
+}
+
 const EXACT = {
   add: total,
   subtract: (a, b) => a.sub(b),
@@ -28,6 +36,7 @@ const EXACT = {
   percent: (a) => a.div(100),
   total,
   mean,
+  sqrt: perfectRoot,
 };
 
 function typedFraction(value) {
