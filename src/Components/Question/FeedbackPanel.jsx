@@ -5,6 +5,7 @@ import { AppText, Button, Icon, IconButton, Pill, ScreenFooter } from '@/Compone
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/i18n';
 import { gradeResponse } from '@/rules/questionTypes';
+import { useCalculatorStore } from '@/stores/useCalculatorStore';
 import { OUTLINE, colors, column, radii, space, tones } from '@/theme';
 
 import { Explanation } from './Explanation';
@@ -41,6 +42,7 @@ export function FeedbackPanel({ question, response, reward, extras, notice, onCo
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const [isOpen, setOpen] = useState(true);
+  const calculatorIsOpen = useCalculatorStore((state) => state.isOpen);
   const verdict = gradeResponse(question, response).verdict === 'correct' ? 'correct' : 'wrong';
   const { icon, tone, buttonTone } = VERDICTS[verdict];
   const title = t(`question.feedback.${verdict}`);
@@ -77,10 +79,12 @@ export function FeedbackPanel({ question, response, reward, extras, notice, onCo
           {extras}
         </ScrollView>
       )}
-      <ScreenFooter>
-        {notice}
-        <ContinueButton tone={buttonTone} onPress={onContinue} />
-      </ScreenFooter>
+      {!calculatorIsOpen && (
+        <ScreenFooter>
+          {notice}
+          <ContinueButton tone={buttonTone} onPress={onContinue} />
+        </ScreenFooter>
+      )}
     </View>
   );
 }

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, ScreenFooter } from '@/Components/Common';
 import { warmProse } from '@/Components/Math';
+import { useCrowdedByCalculator } from '@/hooks/useRoom';
 import { useTranslation } from '@/i18n';
 import { emptyResponse, gradeResponse } from '@/rules/questionTypes';
+import { useCalculatorStore } from '@/stores/useCalculatorStore';
 import { space } from '@/theme';
 import { haptics } from '@/utils/haptics';
 
@@ -17,6 +19,7 @@ function Practice({ question, checkedResponse, onCheck, onContinue, notice, ...f
   const [wasRefused, setRefused] = useState(false);
   const [hintsShown, setHintsShown] = useState(0);
   const isChecking = useRef(false);
+  const isCrowded = useCrowdedByCalculator();
   const revealed = checkedResponse !== undefined;
 
   useEffect(() => {
@@ -38,6 +41,7 @@ function Practice({ question, checkedResponse, onCheck, onContinue, notice, ...f
       setRefused(true);
       return;
     }
+    useCalculatorStore.getState().close();
     isChecking.current = true;
     try {
       await onCheck(draft);
@@ -64,7 +68,7 @@ function Practice({ question, checkedResponse, onCheck, onContinue, notice, ...f
         onChange={change}
         onSubmit={check}
       />
-      {revealed ? (
+      {revealed && (
         <FeedbackPanel
           question={question}
           response={checkedResponse}
@@ -72,7 +76,8 @@ function Practice({ question, checkedResponse, onCheck, onContinue, notice, ...f
           onContinue={finish}
           {...feedbackProps}
         />
-      ) : (
+      )}
+      {!revealed && !isCrowded && (
         <ScreenFooter>
           {notice}
           <View style={styles.actions}>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, ScreenBody } from '@/Components/Common';
 import { Figure } from '@/Components/Figure';
 import { Prose } from '@/Components/Math';
+import { useCrowdedByCalculator } from '@/hooks/useRoom';
 import { radii, space } from '@/theme';
 
 import { ChoiceInput } from './ChoiceInput';
@@ -42,6 +43,7 @@ export function QuestionView({ above, hints = [], submitted, children, ...inputP
   const { question, response, revealed } = inputProps;
   const { Input, docked } = INPUTS[question.type];
   const { scrollProps, scrollIntoView } = useScrollIntoView();
+  const isCrowded = useCrowdedByCalculator();
 
   return (
     <View key={question.id} testID={`question:${question.id}`} style={styles.view}>
@@ -57,7 +59,7 @@ export function QuestionView({ above, hints = [], submitted, children, ...inputP
       {!revealed && (
         <ResponseProblem question={question} response={response} submitted={submitted} />
       )}
-      {docked && !revealed && <Input {...inputProps} />}
+      {docked && !revealed && !isCrowded && <Input {...inputProps} />}
     </View>
   );
 }
