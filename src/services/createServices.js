@@ -9,6 +9,7 @@ import { createPracticeService } from './practiceService';
 import { createProfileService } from './profileService';
 import { createProgressService } from './progressService';
 import { createStudyClock } from './studyClock';
+import { createTestService } from './tests/testService';
 
 /** Opens the device's data and wires every service to the platform it is handed. */
 export async function createServices(platform) {
@@ -20,6 +21,8 @@ export async function createServices(platform) {
   const ledger = createLedger({ platform, packs });
   const { backup, deletion } = await openAccountServices({ db, platform, client, packs, ledger });
   const shared = { db, platform, client, packs, ledger, backup };
+  const tests = createTestService(shared);
+  await tests.reload();
 
   return {
     now: platform.now,
@@ -37,5 +40,6 @@ export async function createServices(platform) {
     practice: createPracticeService(shared),
     progress: createProgressService(shared),
     studyClock: createStudyClock(shared),
+    tests,
   };
 }

@@ -30,6 +30,7 @@ export const studyTables = `
   );
   CREATE INDEX attemptsBySkill ON attempts (skillId, at);
   CREATE INDEX attemptsBySession ON attempts (sessionId);
+  CREATE INDEX attemptsByQuestion ON attempts (questionId);
   CREATE INDEX attemptsByDate ON attempts (date);
 
   -- Running totals, so that no screen has to add up a long history.
@@ -92,8 +93,20 @@ export const studyTables = `
     status TEXT NOT NULL CHECK (status IN ('active', 'submitted', 'expired')),
     rawCorrect INTEGER,
     rangeLow INTEGER,
-    rangeHigh INTEGER
+    rangeHigh INTEGER,
+    -- Both modules of a full section hold the first one's id. The second holds the section's score.
+    sectionId TEXT,
+    sectionScore INTEGER,
+    mix TEXT NOT NULL DEFAULT 'first' CHECK (mix IN ('mini', 'first', 'easier', 'harder')),
+    timeFactor REAL NOT NULL DEFAULT 1,
+    -- Each is a JSON list in the order of questionIds.
+    items TEXT NOT NULL DEFAULT '[]',
+    timesMs TEXT NOT NULL DEFAULT '[]',
+    position INTEGER NOT NULL DEFAULT 0,
+    elapsedMs INTEGER NOT NULL DEFAULT 0,
+    clockShiftMs INTEGER NOT NULL DEFAULT 0
   );
+  CREATE UNIQUE INDEX oneActiveTest ON testSessions (status) WHERE status = 'active';
 
   CREATE TABLE studyLog (date TEXT PRIMARY KEY, seconds INTEGER NOT NULL CHECK (seconds >= 0));
 
