@@ -6,10 +6,10 @@ import { formatTick, isMultiple, labelStride, niceStep, ticksBetween } from './t
 
 export const NUMBER_STYLE = { size: SMALL_LABEL_SIZE, color: colors.softInk };
 export const TITLE_STYLE = { size: SMALL_LABEL_SIZE, bold: true };
-export const TICK_REACH = 5;
+export const TICK_REACH = 6;
 
 const USUAL_STEPS = 12;
-const NUMBER_GAP = 6;
+const MINOR_TICK_REACH = 3.5;
 
 /** Steps never depend on the screen, so every student reads the same grid. */
 export function defaultStep([min, max], mostUnitSteps = 14) {
@@ -50,12 +50,13 @@ export function marksOf({ range: [min, max], step }) {
 
 /** The marks to number on an axis `length` long, when each number needs `room`. */
 export function thinned(marks, { range: [min, max], step, isBins }, length, room) {
-  const stride = labelStride((length * step) / (max - min), room);
+  const stride = labelStride(step, (room * (max - min)) / (length * step));
   const origin = isBins ? marks[0].value : 0;
   return marks.filter(({ value }) => isMultiple(value - origin, stride * step));
 }
 
-export const roomAcross = (marks, measure) => widestNumber(marks, measure) + NUMBER_GAP;
+/** Long numbers need more air between them than short ones to read as separate. */
+export const roomAcross = (marks, measure) => 1.15 * widestNumber(marks, measure) + 2.5;
 
 /** Maps a range onto the drawing's width, less an inset at each end. */
 export function scaleAcross([min, max], width, inset) {
@@ -63,10 +64,13 @@ export function scaleAcross([min, max], width, inset) {
   return { length, screenX: (value) => inset + ((value - min) / (max - min)) * length };
 }
 
-/** Short uprights across a level line at height `y`. */
-export const tickShape = (key, marks, screenX, y) =>
-  strokes(
-    key,
-    marks.map(({ value }) => [-TICK_REACH, TICK_REACH].map((off) => [screenX(value), y + off])),
-    { strokeWidth: 1.25 },
-  );
+/** Short uprights across a level line at height `y`, taller where one of the `numbers` stands. */
+export function tickShape(key, marks, numbers, { screenX, y }) {
+  const uprights = marks.map(({ value }) => {
+    const x = screenX(value);
+    const isNumbered = numbers.some((label) => Math.abs(label.x + label.width / 2 - x) < 0.5);
+    const reach = isNumbered ? TICK_REACH : MINOR_TICK_REACH;
+    return [-reach, reach].map((off) => [x, y + off]);
+  });
+  return strokes(key, uprights, { strokeWidth: 1.25 });
+}

@@ -1,6 +1,6 @@
 // The widest advance in each group of characters, in ems: Plus Jakarta Sans medium, then bold.
 const GROUPS = [
-  [' ', 0.18, 0.18],
+  [' \u00a0', 0.18, 0.18],
   ["ijlI'", 0.27, 0.32],
   [',!.:();[]r', 0.35, 0.42],
   ['1Jtf', 0.4, 0.42],

@@ -1,5 +1,5 @@
 const NICE_STEPS = [1, 2, 5, 10];
-const LABEL_STRIDES = [1, 2, 5, 10, 20, 50, 100];
+const LABEL_STRIDES = [1, 2, 4, 5, 10, 20, 50, 100];
 const SLACK = 1e-9;
 // Four digits go without a comma, so that years read as years.
 const GROUPED_FROM = 10_000;
@@ -22,9 +22,11 @@ export function ticksBetween(min, max, step) {
   return Array.from({ length: count }, (_, index) => withoutNoise((first + index) * step));
 }
 
-/** How many ticks apart numbers must be to have `room` each, when ticks are `spacing` apart. */
-export const labelStride = (spacing, room) =>
-  LABEL_STRIDES.find((stride) => stride * spacing >= room) ?? LABEL_STRIDES.at(-1);
+/** How many ticks apart to number, at `least`. Fours suit only a step they make round, as 5 to 20. */
+export function labelStride(step, least) {
+  const suits = (stride) => stride !== 4 || niceStep(4 * step) === withoutNoise(4 * step);
+  return LABEL_STRIDES.find((stride) => stride >= least && suits(stride)) ?? LABEL_STRIDES.at(-1);
+}
 
 /** A number as label prose. `largest` is the biggest on its axis, so that they all group alike. */
 export function formatTick(value, largest = Math.abs(value)) {

@@ -11,7 +11,7 @@ import { haptics } from '@/utils/haptics';
 export function Goal({ prompt, found, isFound }) {
   const { t } = useTranslation();
   const spoken = useSpoken();
-  const tone = isFound ? 'right' : 'accent';
+  const tone = isFound ? 'right' : 'cream';
   const { ink } = tones[tone];
   const words = t(isFound ? 'figure.goalFound' : 'figure.goal', {
     text: spoken(isFound ? found : prompt),

@@ -50,6 +50,7 @@ export function GraphSlider({ slider, values, equations, onChange }) {
       max={range[1]}
       step={step}
       onChange={onChange}
+      style={styles.slider}
     >
       <NamedValue label={label} tex={`${name}=${equations?.texOf(name, values) ?? ''}`} size={16} />
     </Slider>
@@ -58,6 +59,7 @@ export function GraphSlider({ slider, values, equations, onChange }) {
 
 const styles = StyleSheet.create({
   line: { minHeight: LINE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  slider: { marginTop: space.xs },
   named: {
     minHeight: 24,
     flexDirection: 'row',

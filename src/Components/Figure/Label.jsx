@@ -8,6 +8,7 @@ const JUSTIFY = { left: 'flex-start', center: 'center', right: 'flex-end' };
 // Words in a fallback font can be wider than measured. They then overhang instead of being cut.
 const OVERHANG = 24;
 const SHIFT = { left: 0, center: -OVERHANG / 2, right: -OVERHANG };
+const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
 
 function Words({ run, label, style }) {
   return (
@@ -28,9 +29,10 @@ function Line({ line, label }) {
   if (line.runs.length === 1 && line.runs[0].text) {
     return <Words run={line.runs[0]} label={label} style={[span, { textAlign: label.align }]} />;
   }
+  const runs = RIGHT_TO_LEFT.test(label.text) ? [...line.runs].reverse() : line.runs;
   return (
     <View style={[styles.row, span, { height: line.height, justifyContent: JUSTIFY[label.align] }]}>
-      {line.runs.map((run, index) => {
+      {runs.map((run, index) => {
         if (!run.formula) {
           const drop = { marginTop: line.ascent - run.ascent };
           return <Words key={index} run={run} label={label} style={drop} />;

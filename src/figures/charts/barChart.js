@@ -1,10 +1,10 @@
 import { layoutAxes } from '../plot/layoutAxes.js';
-import { NUMBER_STYLE } from '../scale.js';
+import { NUMBER_OFFSET } from '../plot/margins.js';
+import { NUMBER_STYLE, marksOf, widestNumber } from '../scale.js';
 
 import { amountAxis, chartGrid, drawBars } from './bars.js';
 
 const BAR_SHARE = 0.64;
-const NUMBERS_WIDTH = 36;
 const LEAST_ROW = 26;
 
 export const barChartAxis = ({ y, bars }) =>
@@ -49,7 +49,8 @@ function layoutLevel(figure, options) {
 
 /** Bars stand upright when their names fit underneath, and otherwise lie level. */
 export function layoutBarChart(figure, options) {
-  const slot = (options.width - NUMBERS_WIDTH) / figure.bars.length - 4;
+  const numbersWidth = widestNumber(marksOf(barChartAxis(figure)), options.measure);
+  const slot = (options.width - numbersWidth - 2 * NUMBER_OFFSET) / figure.bars.length - 4;
   const fits = figure.bars
     .map(({ label }) => options.measure(label, NUMBER_STYLE.size, { maxWidth: slot }))
     .every(({ width, lines }) => width <= slot && lines.length <= 2);

@@ -1,5 +1,6 @@
 import { bottomOf } from '../boxes.js';
 import { layoutAxes } from '../plot/layoutAxes.js';
+import { strokes } from '../shapes.js';
 import { formatTick, withoutNoise } from '../ticks.js';
 
 import { amountAxis, chartGrid, drawBars } from './bars.js';
@@ -37,5 +38,7 @@ export function layoutHistogram(figure, options) {
   const top = sides.top - headroom;
   drawing.labels.push(...markerLabels('bins', markers, screenX, top, options));
   drawing.shapes.push(...markerLines('bins', markers, screenX, top + markerHeight, sides.bottom));
+  const ticks = edges.map((edge) => [0, 3].map((drop) => [screenX(edge), sides.bottom + drop]));
+  drawing.shapes.push(strokes('ticks', ticks, { strokeWidth: 1.25 }));
   return drawing;
 }

@@ -31,16 +31,16 @@ export function createRows(axis, { width, measure }) {
 
   rows.addAxis = (key) => {
     const y = rows.bottom;
+    rows.bottom += scale.TICK_REACH;
+    const numbers = scale
+      .thinned(marks, axis, length, scale.roomAcross(marks, measure))
+      .map(({ value, text }) =>
+        under(screenX(value), { key: `${key}-number${value}`, text, ...scale.NUMBER_STYLE }),
+      );
+    rows.add(numbers);
     rows.shapes.push(
       line(`${key}-axis`, [1, y], [width - 1, y]),
-      scale.tickShape(`${key}-ticks`, marks, screenX, y),
-    );
-    rows.bottom += scale.TICK_REACH;
-    const numbered = scale.thinned(marks, axis, length, scale.roomAcross(marks, measure) - 2);
-    rows.add(
-      numbered.map(({ value, text }) =>
-        under(screenX(value), { key: `${key}-number${value}`, text, ...scale.NUMBER_STYLE }),
-      ),
+      scale.tickShape(`${key}-ticks`, marks, numbers, { screenX, y }),
     );
   };
 

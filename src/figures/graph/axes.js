@@ -1,7 +1,7 @@
 import { axisFields, defaultStep } from '../scale.js';
 
 const USUAL_RANGE = [-10, 10];
-const TALLEST = { full: 270, withSliders: 210, compact: 150 };
+const TALLEST = { full: 270, withSliders: 210, compact: 158 };
 // Between these shapes of window, a unit is as long across as up, so circles and right angles are true.
 const SQUARE_SHAPES = [0.4, 1.6];
 const OBLONG_SHAPE = 0.78;

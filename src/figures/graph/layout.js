@@ -1,4 +1,4 @@
-import { overlapArea } from '../boxes.js';
+import { containsPoint, overlapArea, padded } from '../boxes.js';
 import { LABEL_SIZE, SMALL_LABEL_SIZE, placeLabels } from '../labels.js';
 import { layoutAxes } from '../plot/layoutAxes.js';
 
@@ -35,27 +35,34 @@ export function layoutGraph(figure, options) {
   const plot = layoutAxes(graphAxes(figure, compact), options);
   const context = { ...plot, values, equations };
 
-  const layers = [
-    curveParts(figure, context),
+  const curves = curveParts(figure, context);
+  const lines = joinParts([
     markParts('triangle', figure.slopeTriangles, slopeTriangleMark, context),
     markParts('segment', figure.segments, segmentMark, context),
-    markParts('point', pointsOf(figure), pointMark, context),
-  ];
-  const shapes = [...plot.axes, ...joinParts(layers).shapes];
+  ]);
+  const points = markParts('point', pointsOf(figure), pointMark, {
+    ...context,
+    lines: lines.shapes,
+  });
+  const shapes = [...plot.axes, ...joinParts([curves, lines, points]).shapes];
 
   // A curve's label has the most places to choose from, so it chooses last.
-  const [curves, ...marks] = layers;
   const look = { bold: true, size: compact ? SMALL_LABEL_SIZE : LABEL_SIZE, maxWidth: width / 2 };
-  const requests = joinParts([...marks, curves]).requests.map((each) => ({ ...look, ...each }));
+  const requests = joinParts([lines, points, curves]).requests.map((each) => ({
+    ...look,
+    ...each,
+  }));
   const { height } = plot;
   const placed = placeLabels(requests, { width, height, shapes, labels: plot.labels, measure });
-  const isCovered = (label) =>
-    plot.numbers.includes(label) && placed.some((other) => overlapArea(label, other) > 0);
+  const isCovered = (number) =>
+    placed.some((label) => overlapArea(number, label) > 0) ||
+    points.shapes.some(({ at }) => at && containsPoint(padded(number, 1), at));
+  const covered = plot.numbers.filter(isCovered);
 
   return {
     width,
     height,
     shapes: [...plot.gridAround(placed), ...shapes],
-    labels: [...plot.labels.filter((label) => !isCovered(label)), ...placed],
+    labels: [...plot.labels.filter((label) => !covered.includes(label)), ...placed],
   };
 }

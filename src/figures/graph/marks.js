@@ -9,10 +9,18 @@ import { placesAlong } from './curves.js';
 const GUIDE_DASH = [4, 5];
 const SEGMENT_STOPS = [0.5, 0.35, 0.65];
 
-const short = (value) => formatTick(Math.round(value * 1000) / 1000);
+// No thousands comma, which inside a pair would read as a third number.
+const short = (value) => formatTick(Math.round(value * 1000) / 1000, 0);
 const isInside = (frame, at) => containsPoint(padded(frame.box, 0.5), at);
 const clipped = (key, points, frame, style) =>
   strokes(key, clipPolylines([points], padded(frame.box, 0.5)), style);
+
+/** The direction out of whatever the lines enclose, or else up and to the right. */
+function awayFrom(lines, at) {
+  const ends = lines.flatMap((shape) => shape.outline.flat());
+  const away = at.map((part, axis) => ends.reduce((sum, end) => sum + part - end[axis], 0));
+  return Math.hypot(...away) > 1 ? away : [1, -1];
+}
 
 export const pointsOf = ({ points = [] }) =>
   points.map((point) => (Array.isArray(point) ? { at: point } : point));
@@ -22,7 +30,7 @@ export const pointsOf = ({ points = [] }) =>
  * A request is for a label that has yet to find its place.
  */
 
-export function pointMark(point, key, { frame, crossing }) {
+export function pointMark(point, key, { frame, crossing, lines }) {
   const at = frame.toScreen(point.at);
   if (!isInside(frame, at)) return { shapes: [], requests: [] };
   const { open, radius = DOT_RADIUS, highlight } = point;
@@ -38,7 +46,7 @@ export function pointMark(point, key, { frame, crossing }) {
   const coordinates = point.coordinates && `(${point.at.map(short).join(',\u00a0')})`;
   const text = [point.label, coordinates].filter(Boolean).join(' ');
   const gap = radius + (highlight ? 7 : 3);
-  return { shapes, requests: [{ key, text, color, anchor: at, toward: [1, -1], gap }] };
+  return { shapes, requests: [{ key, text, color, anchor: at, toward: awayFrom(lines, at), gap }] };
 }
 
 export function segmentMark(segment, key, { frame }) {

@@ -1,4 +1,4 @@
-import Fraction from 'fraction.js';
+import { Fraction } from 'fraction.js';
 
 import { bind } from '../../calculator/expression/bind.js';
 import { equals, lettersIn, node, number } from '../../calculator/expression/tree.js';
@@ -29,15 +29,27 @@ function add(left, right) {
   return isNegated(right) ? node('subtract', left, right.args[0]) : node('add', left, right);
 }
 
+const factorsOf = (tree) => (tree.op === 'multiply' ? tree.args.flatMap(factorsOf) : [tree]);
+const rank = (factor) => ({ number: 0, divide: 0, letter: 1 })[factor.op] ?? 2;
+
+/** Numbers come first, then letters, then brackets, and a factor that repeats is squared. */
+function multiply(left, right) {
+  const factors = [left, right].flatMap(factorsOf).filter((factor) => !equals(factor, 1));
+  if (factors.length === 0) return number(1);
+  if (factors.some((factor) => equals(factor, 0))) return number(0);
+  const merged = [];
+  for (const factor of factors.sort((first, second) => rank(first) - rank(second))) {
+    const repeats = JSON.stringify(factor) === JSON.stringify(merged.at(-1));
+    merged.push(repeats ? node('pow', merged.pop(), number(2)) : factor);
+  }
+  return merged.reduce((product, factor) => node('multiply', product, factor));
+}
+
 const TIDY = {
   negate,
   add,
   subtract: (left, right) => add(left, negate(right)),
-  multiply: signFirst((left, right) => {
-    if (equals(left, 0) || equals(right, 1)) return left;
-    if (equals(right, 0) || equals(left, 1)) return right;
-    return node('multiply', left, right);
-  }),
+  multiply: signFirst(multiply),
   divide: signFirst((top, bottom) => (equals(bottom, 1) ? top : node('divide', top, bottom))),
   pow: (base, exponent) => (equals(exponent, 1) ? base : node('pow', base, exponent)),
 };

@@ -6,18 +6,18 @@ import { arrowHead, line } from '../shapes.js';
 import { intervalShapes, jumpParts, partsOf, pointShapes, stopsOf } from './marks.js';
 import { namedMarks, numberLabels, numberRow, tickMarks } from './numbers.js';
 
-const LEAST_INSET = 22;
+const LEAST_INSET = 19;
 const AMPLE_HEADROOM = 200;
 const NUMBER_DROP = TICK_REACH + 3;
 const SECOND_LINE_DROP = 16;
 
-function ruler(key, marks, { screenX, y, ends }) {
-  const [start, end] = ends.map((x) => [x, y]);
+function ruler(key, marks, numbers, track) {
+  const [start, end] = track.ends.map((x) => [x, track.y]);
   return [
     line(key, start, end),
     arrowHead(`${key}-start`, end, start),
     arrowHead(`${key}-end`, start, end),
-    tickShape(`${key}-ticks`, marks, screenX, y),
+    tickShape(`${key}-ticks`, marks, numbers, track),
   ];
 }
 
@@ -46,13 +46,13 @@ function layoutAt(y, figure, options) {
   const track = { ...scaleAcross(figure.range, width, inset), y, ends: [1, width - 1] };
 
   const jumps = jumpParts(parts.jumps, track);
+  const labels = numberLabels(figure, stopsOf(parts), track, y + NUMBER_DROP, measure);
   const shapes = [
-    ...ruler('line', ticks, track),
+    ...ruler('line', ticks, labels, track),
     ...intervalShapes(parts.intervals, track),
     ...jumps.shapes,
     ...pointShapes(parts.points, track),
   ];
-  const labels = numberLabels(figure, stopsOf(parts), track, y + NUMBER_DROP, measure);
   const bottom = () => Math.max(y + NUMBER_DROP, bottomOf(labels));
   const addTitle = (key, text) => {
     const place = { anchor: [width / 2, bottom()], toward: SIDES.below, gap: 2, maxWidth: width };
@@ -68,8 +68,9 @@ function layoutAt(y, figure, options) {
 
   if (figure.secondLine) {
     const secondY = bottom() + SECOND_LINE_DROP;
-    shapes.push(...ruler('second-line', secondTicks, { ...track, y: secondY }));
-    labels.push(...numberRow('second', secondTicks, track.screenX, secondY + NUMBER_DROP, measure));
+    const numbers = numberRow('second', secondTicks, track.screenX, secondY + NUMBER_DROP, measure);
+    shapes.push(...ruler('second-line', secondTicks, numbers, { ...track, y: secondY }));
+    labels.push(...numbers);
     addTitle('second-title', figure.secondLine.title);
   }
   return { width, height: bottom(), shapes, labels };

@@ -1,12 +1,15 @@
-import { padded, withoutOverlaps } from '../boxes.js';
+import { overlapArea, padded } from '../boxes.js';
 import { LABEL_SIZE, SIDES, fixedLabel } from '../labels.js';
 import { NUMBER_STYLE, defaultStep, marksOf, roomAcross, thinned } from '../scale.js';
 import { formatTick, isMultiple } from '../ticks.js';
 
 const MOST_UNIT_STEPS = 24;
-const NUMBER_AIR = 1.5;
+const NUMBER_AIR = 3;
+const ROW_NUDGE = 2;
 
-const isSame = (first, second) => Math.abs(first - second) < 1e-9;
+const findAt = (value, marks) => marks.find((mark) => Math.abs(mark.value - value) < 1e-9);
+const touchesAny = (label, others) =>
+  others.some((other) => overlapArea(padded(label, NUMBER_AIR), other) > 0);
 
 export const axisOf = ({ range, step, denominator }) => ({
   range,
@@ -37,37 +40,38 @@ export function numberRow(name, marks, screenX, top, measure) {
   return labels.map((label) => ({ ...label, y: top + (tallest - label.height) / 2 }));
 }
 
-/**
- * The numbers under the line. The author's own are all kept. Otherwise the `stops` (points and
- * the ends of jumps and intervals) come first, and a regular number gives way to them.
- */
-export function numberLabels(figure, stops, { screenX, length }, top, measure) {
-  const textOf = (value) => ({ value, text: numberText(value, figure) });
-  const all = tickMarks(figure);
-  const room = roomAcross(all, measure);
-  const regular = figure.numbered?.map(textOf) ?? thinned(all, axisOf(figure), length, room);
-  const isRoomy = regular.length * room * 1.2 <= length;
-
-  const extra = figure.numbered ? [] : stops.filter(({ value }) => isMultiple(value, 0.001));
-  const onTicks = figure.numbered ? [] : all.filter((mark) => stopAt(mark));
-  function stopAt({ value }) {
-    return stops.find((stop) => isSame(stop.value, value));
+/** A label that would touch an earlier one drops to a row below it. */
+function staggered(labels) {
+  const placed = [];
+  for (let label of labels) {
+    while (touchesAny(label, placed)) label = { ...label, y: label.y + ROW_NUDGE };
+    placed.push(label);
   }
-  const named = namedMarks(figure.ticks);
-  const marks = [...named, ...onTicks, ...extra.map(({ value }) => textOf(value)), ...regular]
-    .filter(
-      (mark, index, list) => list.findIndex(({ value }) => isSame(value, mark.value)) === index,
-    )
-    .map((mark) => ({
-      ...mark,
-      ...(isRoomy && { size: LABEL_SIZE }),
-      ...(stopAt(mark) && { bold: true, color: stopAt(mark).color }),
-    }));
+  return placed;
+}
 
-  const labels = numberRow('number', marks, screenX, top, measure);
-  if (figure.numbered) return labels;
-  const roomy = withoutOverlaps(labels.map((label) => ({ ...padded(label, NUMBER_AIR), label })));
-  return labels.filter(
-    (label, index) => index < named.length || roomy.some((box) => box.label === label),
-  );
+/** The numbers under the line. Regular ones give way to the author's ticks and to the `stops`. */
+export function numberLabels(figure, stops, { screenX, length }, top, measure) {
+  const markAt = (value) => ({ value, text: numberText(value, figure) });
+  const ticks = tickMarks(figure);
+  const room = roomAcross(ticks, measure);
+  const regular = figure.numbered ? [] : thinned(ticks, axisOf(figure), length, room);
+  const size = regular.length * room * 1.2 <= length ? LABEL_SIZE : NUMBER_STYLE.size;
+
+  const isPrintable = ({ value }) => isMultiple(value, 0.001) || findAt(value, ticks);
+  const wanted = figure.numbered ?? stops.filter(isPrintable).map((stop) => stop.value);
+  const chosen = [...namedMarks(figure.ticks), ...wanted.map(markAt)];
+
+  function row(marks) {
+    const styled = marks.map((mark) => {
+      const stop = findAt(mark.value, stops);
+      return { ...mark, size, ...(stop && { bold: true, color: stop.color }) };
+    });
+    return numberRow('number', styled, screenX, top, measure);
+  }
+
+  const distinct = chosen.filter((mark) => findAt(mark.value, chosen) === mark);
+  const labels = row([...distinct, ...regular]);
+  const kept = staggered(labels.slice(0, distinct.length));
+  return [...kept, ...labels.slice(distinct.length).filter((label) => !touchesAny(label, kept))];
 }

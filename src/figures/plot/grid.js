@@ -13,14 +13,14 @@ export function clearing(key, labels, box) {
   return polygons(key, patches, PAPER);
 }
 
-export function gridShapes({ box, edges, screenX, screenY }, xValues, yValues, numbers) {
+export function gridShapes({ box, screenX, screenY }, xValues, yValues, numbers) {
   const uprights = xValues.map(screenX).map((x) => [
-    [x, edges.top],
-    [x, edges.bottom],
+    [x, box.y],
+    [x, box.y + box.height],
   ]);
   const levels = yValues.map(screenY).map((y) => [
-    [edges.left, y],
-    [edges.right, y],
+    [box.x, y],
+    [box.x + box.width, y],
   ]);
   return [
     rectangle('paper', box, PAPER),

@@ -36,6 +36,14 @@ function axisLines(x, y, { edges }, [crossX, crossY]) {
   ];
 }
 
+/** The grid runs on past a zigzag, so that each line meets its number. */
+const reachingAxes = (box, x, y) => ({
+  x: box.x - breakLength(x),
+  y: box.y,
+  width: box.width + breakLength(x),
+  height: box.height + breakLength(y),
+});
+
 function numberLabels({ x, y, isSquare }, frame, [crossX, crossY], measure) {
   const [xCrossed, yCrossed] = [y, x].map((axis) => crossingOn(axis) > axis.range[0]);
   const leastRoom = xCrossed && yCrossed ? CROSSING_ROOM : STACKED_ROOM;
@@ -68,7 +76,7 @@ function numberLabels({ x, y, isSquare }, frame, [crossX, crossY], measure) {
 
 function nameLabels(x, y, { edges }, [crossX, crossY], measure) {
   return [
-    { key: 'x-name', name: x.name, anchor: [edges.right + 8, crossY], toward: SIDES.above },
+    { key: 'x-name', name: x.name, anchor: [edges.right + 9, crossY], toward: SIDES.above },
     { key: 'y-name', name: y.name, anchor: [crossX + 2, edges.top - 8], toward: SIDES.right },
   ]
     .filter((request) => request.name)
@@ -114,6 +122,7 @@ export function layoutAxes({ gridSize, ...given }, options) {
   const labels = [...numbers, ...titles, ...nameLabels(x, y, frame, crossing, measure)];
   const ruled = (axis) => (axis.isCategories || axis.isBins ? [] : axis.marks);
   const [xValues, yValues] = [x, y].map((axis) => ruled(axis).map((mark) => mark.value));
+  const paper = { ...frame, box: reachingAxes(frame.box, x, y) };
   return {
     frame,
     crossing,
@@ -121,8 +130,8 @@ export function layoutAxes({ gridSize, ...given }, options) {
     labels,
     height: Math.max(frame.edges.bottom + 6, bottomOf(labels)),
     gridAround: (others) => [
-      ...gridShapes(frame, xValues, yValues, numbers),
-      ...others.map((label) => clearing(`${label.key}-clearing`, [label], frame.box)),
+      ...gridShapes(paper, xValues, yValues, numbers),
+      ...others.map((label) => clearing(`${label.key}-clearing`, [label], paper.box)),
     ],
     axes: axisShapes(axisLines(x, y, frame, crossing)),
   };

@@ -5,7 +5,7 @@ export const NUMBER_OFFSET = 5;
 export const TITLE_GAP = 4;
 
 const BREAK_LENGTH = 16;
-const NAME_ROOM = 15;
+const NAME_ROOM = 17;
 
 /** An axis that does not reach zero starts with a zigzag this long. */
 export const breakLength = ({ range, isBins }) => (range[0] > 0 && !isBins ? BREAK_LENGTH : 0);
