@@ -20,11 +20,11 @@ export function overlapArea(first, second) {
   return width * height;
 }
 
-/** The boxes, less any that overlaps one kept before it. */
-export function withoutOverlaps(boxes) {
+/** The boxes, less any that comes within `air` of one kept before it. */
+export function withoutOverlaps(boxes, air = 0) {
   const kept = [];
   for (const box of boxes) {
-    if (kept.every((other) => overlapArea(box, other) === 0)) kept.push(box);
+    if (kept.every((other) => overlapArea(padded(box, air), other) === 0)) kept.push(box);
   }
   return kept;
 }

@@ -1,6 +1,7 @@
 import { layoutAxes } from '../plot/layoutAxes.js';
 import { NUMBER_OFFSET } from '../plot/margins.js';
-import { NUMBER_STYLE, marksOf, widestNumber } from '../scale.js';
+import { NUMBER_STYLE, marksOf, roomAcross, widestNumber } from '../scale.js';
+import { formatTick } from '../ticks.js';
 
 import { amountAxis, chartGrid, drawBars } from './bars.js';
 
@@ -39,11 +40,10 @@ function layoutLevel(figure, options) {
     ({ text }) => options.measure(text, NUMBER_STYLE.size, axis).height,
   );
   const row = Math.max(LEAST_ROW, ...heights.map((height) => height + 4));
-  const gridSize = (width) => ({
-    width: width - (figure.showValues ? 24 : 0),
-    height: count * row,
-  });
-  const plot = layoutAxes({ x: barChartAxis(figure), y: axis, gridSize }, options);
+  const gridSize = (width) => ({ width, height: count * row });
+  const values = bars.map(({ amount }) => ({ text: formatTick(amount) }));
+  const endRoom = figure.showValues ? roomAcross(values, options.measure) + NUMBER_OFFSET : 0;
+  const plot = layoutAxes({ x: barChartAxis(figure), y: axis, gridSize, endRoom }, options);
   return drawBars(bars, plot, { ...figure, isLevel: true }, options);
 }
 
@@ -52,7 +52,8 @@ export function layoutBarChart(figure, options) {
   const numbersWidth = widestNumber(marksOf(barChartAxis(figure)), options.measure);
   const slot = (options.width - numbersWidth - 2 * NUMBER_OFFSET) / figure.bars.length - 4;
   const fits = figure.bars
-    .map(({ label }) => options.measure(label, NUMBER_STYLE.size, { maxWidth: slot }))
+    .flatMap(({ label, value }) => (figure.showValues ? [label, formatTick(value)] : label))
+    .map((text) => options.measure(text, NUMBER_STYLE.size, { maxWidth: slot }))
     .every(({ width, lines }) => width <= slot && lines.length <= 2);
   return fits ? layoutUpright(figure, slot, options) : layoutLevel(figure, options);
 }

@@ -66,5 +66,5 @@ export function curveParts(figure, { frame, values, equations }) {
       const { outline } = shapes.find((shape) => shape.key === key);
       return { key, text: label, color, anchors: placesAlong(outline, LABEL_STOPS), maxTurn: 0 };
     });
-  return { shapes, requests: requests.filter((request) => request.anchors.length > 0) };
+  return { shapes, requests };
 }

@@ -1,4 +1,5 @@
-import { containsPoint, overlapArea, padded } from '../boxes.js';
+import { colors } from '../../theme/index.js';
+import { containsPoint, crossesBox, overlapArea, padded } from '../boxes.js';
 import { LABEL_SIZE, SMALL_LABEL_SIZE, placeLabels } from '../labels.js';
 import { layoutAxes } from '../plot/layoutAxes.js';
 
@@ -24,6 +25,23 @@ function markParts(name, marks = [], drawMark, context) {
     return drawMark({ ...mark, ...Object.fromEntries(places) }, `${name}-${index}`, context);
   });
   return joinParts(parts);
+}
+
+/** A level line through a number would hide its minus sign, or look like one, so it goes behind. */
+function unstruck(number, curves) {
+  const y = number.y + number.height / 4;
+  const sides = [number.x, number.x + number.width].map((x) => ({
+    x,
+    y,
+    width: 0,
+    height: number.height / 2,
+  }));
+  const isStruck = curves
+    .filter((shape) => !shape.faint)
+    .flatMap((shape) => shape.outline)
+    .some((points) => sides.every((side) => crossesBox(points, side)));
+  // The backdrop is a little wider than the number, and must not bite a point on the axis.
+  return isStruck ? { ...number, x: number.x - 2, backdrop: colors.white } : number;
 }
 
 /**
@@ -57,12 +75,14 @@ export function layoutGraph(figure, options) {
   const isCovered = (number) =>
     placed.some((label) => overlapArea(number, label) > 0) ||
     points.shapes.some(({ at }) => at && containsPoint(padded(number, 1), at));
-  const covered = plot.numbers.filter(isCovered);
+  const numbers = plot.numbers
+    .filter((number) => !isCovered(number))
+    .map((number) => unstruck(number, curves.shapes));
 
   return {
     width,
     height,
     shapes: [...plot.gridAround(placed), ...shapes],
-    labels: [...plot.labels.filter((label) => !covered.includes(label)), ...placed],
+    labels: [...numbers, ...plot.titles, ...placed],
   };
 }

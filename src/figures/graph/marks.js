@@ -13,7 +13,7 @@ const SEGMENT_STOPS = [0.5, 0.35, 0.65];
 const short = (value) => formatTick(Math.round(value * 1000) / 1000, 0);
 const isInside = (frame, at) => containsPoint(padded(frame.box, 0.5), at);
 const clipped = (key, points, frame, style) =>
-  strokes(key, clipPolylines([points], padded(frame.box, 0.5)), style);
+  strokes(key, clipPolylines([points], padded(frame.box, 0.5)), { strokeWidth: 2, ...style });
 
 /** The direction out of whatever the lines enclose, or else up and to the right. */
 function awayFrom(lines, at) {
@@ -53,10 +53,8 @@ export function segmentMark(segment, key, { frame }) {
   const color = INKS[segment.color ?? 'rust'];
   const ends = [segment.from, segment.to].map(frame.toScreen);
   const dash = segment.dashed ? GUIDE_DASH : undefined;
-  const stroke = clipped(key, ends, frame, { stroke: color, strokeWidth: 2, dash });
+  const stroke = clipped(key, ends, frame, { stroke: color, dash });
   const anchors = placesAlong(stroke.outline, SEGMENT_STOPS);
-  if (anchors.length === 0) return { shapes: [], requests: [] };
-
   const hasArrow = segment.arrow && isInside(frame, ends[1]);
   return {
     shapes: hasArrow
@@ -74,19 +72,27 @@ export function slopeTriangleMark({ from, to, run, rise, hideValues }, key, { fr
     { id: 'run', name: run, change: across, ends: [from, corner], outward: [0, up < 0 ? -1 : 1] },
     { id: 'rise', name: rise, change: up, ends: [corner, to], outward: [across < 0 ? -1 : 1, 0] },
   ].map(({ id, name, change, ends, outward }) => {
-    const label = [name, !hideValues && short(change)].filter(Boolean).join('\u00a0=\u00a0');
-    const color = id === 'run' ? 'green' : 'rust';
-    const leg = segmentMark({ from: ends[0], to: ends[1], label, color }, `${key}-${id}`, {
-      frame,
-    });
-    const isOutside = ({ toward }) => toward[0] * outward[0] + toward[1] * outward[1] > 0;
-    leg.requests[0]?.anchors.sort((first, second) => isOutside(second) - isOutside(first));
-    return leg;
+    const text = [name, !hideValues && short(change)].filter(Boolean).join('\u00a0=\u00a0');
+    const color = id === 'run' ? INKS.green : INKS.rust;
+    const leg = clipped(`${key}-${id}`, ends.map(frame.toScreen), frame, { stroke: color });
+    const middles = leg.outline.flatMap(([start, end]) =>
+      SEGMENT_STOPS.map((stop) => start.map((part, axis) => part + stop * (end[axis] - part))),
+    );
+    const anchors = [outward, outward.map((part) => -part)].flatMap((toward) =>
+      middles.map((anchor) => ({ anchor, toward })),
+    );
+    return {
+      shapes: [leg],
+      requests: [{ key: leg.key, text, color, anchors, maxTurn: Math.PI / 4 }],
+    };
   });
   return joinParts(legs);
 }
 
+/** Several marks as one. A label with no text, or whose mark is out of the window, is left out. */
 export const joinParts = (parts) => ({
   shapes: parts.flatMap((part) => part.shapes),
-  requests: parts.flatMap((part) => part.requests).filter((request) => request.text),
+  requests: parts
+    .flatMap((part) => part.requests)
+    .filter(({ text, anchors }) => text && anchors?.length !== 0),
 });

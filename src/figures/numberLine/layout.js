@@ -4,7 +4,7 @@ import { TICK_REACH, TITLE_STYLE, scaleAcross, tickShape, widestNumber } from '.
 import { arrowHead, line } from '../shapes.js';
 
 import { intervalShapes, jumpParts, partsOf, pointShapes, stopsOf } from './marks.js';
-import { namedMarks, numberLabels, numberRow, tickMarks } from './numbers.js';
+import { endMarks, namedMarks, numberLabels, numberRow, tickMarks } from './numbers.js';
 
 const LEAST_INSET = 19;
 const AMPLE_HEADROOM = 200;
@@ -42,7 +42,9 @@ function layoutAt(y, figure, options) {
   const parts = partsOf(figure);
   const ticks = [...tickMarks(figure), ...namedMarks(figure.ticks)];
   const secondTicks = namedMarks(figure.secondLine?.ticks);
-  const inset = Math.max(LEAST_INSET, 0.65 * widestNumber([...ticks, ...secondTicks], measure));
+  const widest = widestNumber([...ticks, ...secondTicks, ...endMarks(figure)], measure);
+  // More than half of it, since a number may be set larger and bold.
+  const inset = Math.max(LEAST_INSET, 0.65 * widest);
   const track = { ...scaleAcross(figure.range, width, inset), y, ends: [1, width - 1] };
 
   const jumps = jumpParts(parts.jumps, track);

@@ -24,8 +24,12 @@ function numberText(value, { denominator, range }) {
   return `\\(${value < 0 ? '-' : ''}\\dfrac{${parts}}{${denominator}}\\)`;
 }
 
+const markOf = (value, figure) => ({ value, text: numberText(value, figure) });
+
 export const tickMarks = (figure) =>
-  marksOf(axisOf(figure)).map(({ value }) => ({ value, text: numberText(value, figure) }));
+  marksOf(axisOf(figure)).map(({ value }) => markOf(value, figure));
+
+export const endMarks = (figure) => figure.range.map((value) => markOf(value, figure));
 
 export const namedMarks = (ticks = []) =>
   ticks.map(({ at, label }) => ({ value: at, text: label }));
@@ -52,7 +56,6 @@ function staggered(labels) {
 
 /** The numbers under the line. Regular ones give way to the author's ticks and to the `stops`. */
 export function numberLabels(figure, stops, { screenX, length }, top, measure) {
-  const markAt = (value) => ({ value, text: numberText(value, figure) });
   const ticks = tickMarks(figure);
   const room = roomAcross(ticks, measure);
   const regular = figure.numbered ? [] : thinned(ticks, axisOf(figure), length, room);
@@ -60,7 +63,7 @@ export function numberLabels(figure, stops, { screenX, length }, top, measure) {
 
   const isPrintable = ({ value }) => isMultiple(value, 0.001) || findAt(value, ticks);
   const wanted = figure.numbered ?? stops.filter(isPrintable).map((stop) => stop.value);
-  const chosen = [...namedMarks(figure.ticks), ...wanted.map(markAt)];
+  const chosen = [...namedMarks(figure.ticks), ...wanted.map((value) => markOf(value, figure))];
 
   function row(marks) {
     const styled = marks.map((mark) => {

@@ -118,8 +118,11 @@ export function layoutAxes({ gridSize, ...given }, options) {
   ];
 
   const numbers = numberLabels({ ...given, x, y }, frame, crossing, measure);
-  const titles = titleLabels(x, y, frame, bottomOf([frame.box, ...numbers]), options);
-  const labels = [...numbers, ...titles, ...nameLabels(x, y, frame, crossing, measure)];
+  const titles = [
+    ...titleLabels(x, y, frame, bottomOf([frame.box, ...numbers]), options),
+    ...nameLabels(x, y, frame, crossing, measure),
+  ];
+  const labels = [...numbers, ...titles];
   const ruled = (axis) => (axis.isCategories || axis.isBins ? [] : axis.marks);
   const [xValues, yValues] = [x, y].map((axis) => ruled(axis).map((mark) => mark.value));
   const paper = { ...frame, box: reachingAxes(frame.box, x, y) };
@@ -127,6 +130,7 @@ export function layoutAxes({ gridSize, ...given }, options) {
     frame,
     crossing,
     numbers,
+    titles,
     labels,
     height: Math.max(frame.edges.bottom + 6, bottomOf(labels)),
     gridAround: (others) => [

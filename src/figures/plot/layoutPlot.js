@@ -1,25 +1,39 @@
 import { colors } from '../../theme/index.js';
 import { containsBox, containsPoint, withoutOverlaps } from '../boxes.js';
 import { SIDES, fixedLabel, placeLabels } from '../labels.js';
-import { NUMBER_STYLE, marksOf, roomAcross, thinned } from '../scale.js';
+import { NUMBER_STYLE, marksOf, roomAcross } from '../scale.js';
 import { dot } from '../shapes.js';
-import { niceStep } from '../ticks.js';
+import { niceStep, ticksBetween, withoutNoise } from '../ticks.js';
 
 import { curveShapes } from './curves.js';
 import { createFrame } from './frame.js';
 import { axisShapes, gridShapes } from './grid.js';
 
-const SMALLEST_CELL = 14;
-const NUMBER_ROOM = 34;
+const SMALLEST_CELL = 13;
+const SUBDIVISIONS = [5, 4, 2];
+const NUMBER_ROOM = 30;
+// Rounding a step up can stretch it 2.5 times, and two numbers must still show.
+const FEWEST_ROOMS = 6;
 const EDGE_GAP = 3;
 
 const clamp = (value, min, max) => Math.max(min, Math.min(max, value));
-const valuesOf = (marks) => marks.map((mark) => mark.value);
 
-const axisOver = (range, length) => ({
-  range,
-  step: niceStep(((range[1] - range[0]) * SMALLEST_CELL) / length),
-});
+/** The room for each number, judged by the longest: those at the ends of the range. */
+function numberRoom([min, max], length, measure) {
+  const step = niceStep(((max - min) * NUMBER_ROOM) / length);
+  const marks = marksOf({ range: [min, max], step });
+  return roomAcross([...marks.slice(0, 2), ...marks.slice(-2)], measure);
+}
+
+/** The marks to number, and the grid lines that divide the gaps between them evenly. */
+function divide(range, length, room) {
+  const unit = length / (range[1] - range[0]);
+  const step = niceStep(clamp(room, NUMBER_ROOM, length / FEWEST_ROOMS) / unit);
+  const cell = SUBDIVISIONS.map((parts) => withoutNoise(step / parts)).find(
+    (size) => size * unit >= SMALLEST_CELL && niceStep(size) === size,
+  );
+  return { marks: marksOf({ range, step }), lines: ticksBetween(...range, cell ?? step) };
+}
 
 /** Numbers follow their axis, and stay at the edge once it has left the window. */
 function numberLabels({ box, screenX, screenY }, xMarks, yMarks, measure) {
@@ -35,6 +49,7 @@ function numberLabels({ box, screenX, screenY }, xMarks, yMarks, measure) {
   });
   return withoutOverlaps(
     [...across, ...up].filter((label) => label.text !== '0' && containsBox(box, label)),
+    EDGE_GAP,
   );
 }
 
@@ -59,16 +74,12 @@ function visibleAxes({ box, toScreen }) {
  */
 export function layoutPlot({ window, curves = [], points = [] }, { width, height, measure }) {
   const frame = createFrame(window, { x: 0, y: 0, width, height });
-  const x = axisOver(window.slice(0, 2), width);
-  const y = axisOver(window.slice(2), height);
-  const [xMarks, yMarks] = [marksOf(x), marksOf(y)];
-  const endMarks = [...xMarks.slice(0, 2), ...xMarks.slice(-2)];
-  const numbers = numberLabels(
-    frame,
-    thinned(xMarks, x, width, Math.max(NUMBER_ROOM, roomAcross(endMarks, measure))),
-    thinned(yMarks, y, height, NUMBER_ROOM),
-    measure,
-  );
+  const [xRange, yRange] = [window.slice(0, 2), window.slice(2)];
+  // The same room both ways keeps the cells square.
+  const room = numberRoom(xRange, width, measure);
+  const x = divide(xRange, width, room);
+  const y = divide(yRange, height, room);
+  const numbers = numberLabels(frame, x.marks, y.marks, measure);
 
   const shown = points
     .map((point) => ({ ...point, at: frame.toScreen(point.at) }))
@@ -83,7 +94,7 @@ export function layoutPlot({ window, curves = [], points = [] }, { width, height
     width,
     height,
     shapes: [
-      ...gridShapes(frame, valuesOf(xMarks), valuesOf(yMarks), numbers),
+      ...gridShapes(frame, x.lines, y.lines, numbers),
       ...axisShapes(visibleAxes(frame)),
       ...curveShapes(curves, frame),
       ...dots,

@@ -18,8 +18,8 @@ function titleHeight(title, width, measure) {
   return measure(title, TITLE_STYLE.size, { bold: true, maxWidth: width }).height + TITLE_GAP;
 }
 
-/** The room that the numbers, arrows and title need round the grid, but for underneath. */
-export function marginsFor({ x, y, headroom = 0 }, { width, measure }) {
+/** Room at the sides and top of the grid. `headroom` and `endRoom` are for the caller's labels. */
+export function marginsFor({ x, y, headroom = 0, endRoom = 0 }, { width, measure }) {
   const overhang = (mark) => (x.isCategories ? 0 : widthOfNumber(mark.text, measure) / 2) + 1;
   const sizes = y.marks.map(({ text }) => measure(text, NUMBER_STYLE.size, y));
   const beside = Math.max(...sizes.map((size) => size.width)) + NUMBER_OFFSET + breakLength(x);
@@ -28,7 +28,7 @@ export function marginsFor({ x, y, headroom = 0 }, { width, measure }) {
   const insideGrid = ((crossingOn(x) - min) / (max - min)) * (width / 3);
   return {
     left: Math.max(overhang(x.marks[0]), beside - insideGrid),
-    right: Math.max(overhang(x.marks.at(-1)), x.hasArrow ? NAME_ROOM : 2),
+    right: Math.max(endRoom, overhang(x.marks.at(-1)), x.hasArrow ? NAME_ROOM : 2),
     top: titleHeight(y.title, width, measure) + Math.max(headroom, y.hasArrow ? NAME_ROOM : 8),
   };
 }
