@@ -1,6 +1,7 @@
 import { isRelation, opens } from './operators.js';
 
 const isValue = ({ kind }) => kind === 'mn' || kind === 'mi';
+const isScript = ({ role }) => role === 'script';
 export const onOneSide = (a, b) => !a.side || !b.side || a.side === b.side;
 
 /** The width tells apart fraction bars, and brackets of different heights. */
@@ -59,15 +60,25 @@ export function matchSymbols(symbolsBefore, symbolsAfter) {
     }
   }
 
-  // First what the step left alone.
+  // First what the step left alone, then the last step's result wherever it is put to use.
   pairRuns((a, b) => !b.change && a.role === b.role && onOneSide(a, b));
+  pairRuns((a, b) => !b.change && a.change && isScript(a) === isScript(b));
 
-  // Then what it moved. Where a number was used up, a new one is a result and not a move:
+  // Then what the step moved. Where a number was used up, a new one is a result and not a move:
   // the 3 that 6 − 3 comes to is not the 3 that was subtracted.
   const reappears = (old) => after.some((symbol) => free.has(symbol) && symbol.text === old.text);
   const usedUp = before.filter((old) => free.has(old) && old.kind === 'mn' && !reappears(old));
   const isNearArithmetic = (symbol) => usedUp.some((old) => onOneSide(old, symbol));
-  pairRuns((a, b) => b.kind !== 'mn' || ![a, b].some(isNearArithmetic));
+  pairRuns(
+    (a, b) => isScript(a) === isScript(b) && (b.kind !== 'mn' || ![a, b].some(isNearArithmetic)),
+  );
 
-  return sources;
+  // A line that is mostly new starts afresh, and shares its few symbols by coincidence.
+  const isMostlyUnmatched = (values) =>
+    values.filter((value) => free.has(value)).length > values.length / 2;
+  const unchanged = after.filter((symbol) => isValue(symbol) && !symbol.change);
+  const oldValues = before.filter(isValue);
+  return isMostlyUnmatched(unchanged) && isMostlyUnmatched(oldValues)
+    ? after.map(() => null)
+    : sources;
 }

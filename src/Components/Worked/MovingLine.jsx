@@ -15,9 +15,16 @@ import { planMove } from '@/typeset/planMove';
 import { Highlights } from './Highlights';
 
 const MOVE = { duration: 1100, easing: Easing.linear };
-/** When each part of a move happens, as shares of the whole. The old line is seen for a moment first. */
-const PHASES = { leave: [0.12, 0.34], slide: [0.22, 0.76], enter: [0.62, 0.9], mark: [0.7, 1] };
-const AT_ONCE = [0, 0.25];
+
+// When each part of a move happens, as shares of the whole. The old line is seen for a moment first.
+const LEAVE = [0.12, 0.34];
+const SLIDE = [0.22, 0.76];
+const ARRIVE = { atOnce: [0, 0.3], afterLeaving: [0.32, 0.62], afterSliding: [0.62, 0.92] };
+
+function arrivalOf({ sliding, leaving }) {
+  if (sliding.length > 0) return ARRIVE.afterSliding;
+  return leaving.length > 0 ? ARRIVE.afterLeaving : ARRIVE.atOnce;
+}
 
 /** Turns the formula `before` (or null) into `after`, once, or just shows `after` when `still`. */
 export function MovingLine({ before, after, still }) {
@@ -33,11 +40,11 @@ export function MovingLine({ before, after, still }) {
 
   return (
     <View style={{ width, height: above + below }}>
-      <Fade progress={progress} during={before ? PHASES.mark : AT_ONCE} to={1}>
+      <Fade progress={progress} during={arrivalOf(move)} to={1}>
         <Highlights formula={after} size={size} />
       </Fade>
       {move.leaving.length > 0 && (
-        <Fade progress={progress} during={PHASES.leave} to={0}>
+        <Fade progress={progress} during={LEAVE} to={0}>
           <OldLine formula={{ ...before, symbols: move.leaving }} baseline={above + move.drop} />
         </Fade>
       )}
@@ -46,7 +53,7 @@ export function MovingLine({ before, after, still }) {
           {ink(symbols)}
         </Slide>
       ))}
-      <Fade progress={progress} during={before ? PHASES.enter : AT_ONCE} to={1}>
+      <Fade progress={progress} during={arrivalOf(move)} to={1}>
         {ink(move.entering)}
       </Fade>
     </View>
@@ -91,7 +98,7 @@ function Fade({ progress, during, to, children }) {
 
 function Slide({ progress, from, children }) {
   const sliding = useAnimatedStyle(() => {
-    const angle = interpolate(progress.get(), PHASES.slide, [0, Math.PI], 'clamp');
+    const angle = interpolate(progress.get(), SLIDE, [0, Math.PI], 'clamp');
     const remaining = (1 + Math.cos(angle)) / 2;
     return {
       transform: [
