@@ -1,16 +1,11 @@
-const path = require('node:path');
-
-// Absolute, because the dev entry is an Expo project of its own that shares this file.
-const alias = {
-  '@': path.join(__dirname, 'src'),
-  '@assets': path.join(__dirname, 'assets'),
-};
+// dev/ is an Expo project of its own that shares this file, so aliases start from here.
+const aliases = { cwd: __dirname, alias: { '@': './src' } };
 
 module.exports = (api) => {
   api.cache(true);
   return {
     presets: ['babel-preset-expo'],
-    plugins: [['module-resolver', { alias }]],
+    plugins: [['module-resolver', aliases]],
     // Metro handles import() itself. Jest runs CommonJS and cannot.
     env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
   };

@@ -54,9 +54,9 @@ export default defineConfig([
   { ignores: ['**/build/', '**/dist/', '**/.expo/', 'test-results/'] },
   expo,
   {
-    settings: { 'import/internal-regex': '^@(assets)?/' },
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
-      'import/no-unresolved': ['error', { ignore: ['^@/', '^@assets/', '/build/'] }],
+      'import/no-unresolved': ['error', { ignore: ['^@/', '/build/'] }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'prefer-const': 'error',
     },

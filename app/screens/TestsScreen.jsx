@@ -1,0 +1,5 @@
+import { TabScreen } from '@/Components/Navigation/TabScreen';
+
+export function TestsScreen() {
+  return <TabScreen />;
+}

@@ -1,0 +1,32 @@
+import { QueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { createServices } from '@/services/createServices';
+
+import { profileQuery } from './useProfile';
+
+// The data is on the device, so it needs no network and goes stale only when it is written.
+const defaultOptions = {
+  queries: { networkMode: 'always', staleTime: Infinity, gcTime: Infinity, retry: false },
+  mutations: { networkMode: 'always', gcTime: 0 },
+};
+
+async function launch(platform) {
+  const services = await createServices(platform);
+  const queryClient = new QueryClient({ defaultOptions });
+  services.onDataChanged(() => queryClient.invalidateQueries({ queryKey: ['stored'] }));
+  await queryClient.fetchQuery(profileQuery(services));
+  return { services, queryClient };
+}
+
+/** Gives `{ services, queryClient }` once the device's data is open, or `{ error, retry }`. */
+export function useLaunch(platform) {
+  const [outcome, setOutcome] = useState({});
+  const [tries, setTries] = useState(0);
+
+  useEffect(() => {
+    launch(platform).then(setOutcome, (error) => setOutcome({ error }));
+  }, [platform, tries]);
+
+  return { ...outcome, retry: () => setTries(tries + 1) };
+}

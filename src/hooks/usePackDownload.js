@@ -1,0 +1,27 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useAction } from './useAction';
+import { usePackState } from './useCourse';
+import { useServices } from './useServices';
+
+/** One language's pack: its size on the server, and downloading it. */
+export function usePackDownload(language, onDownloaded) {
+  const { packs } = useServices();
+  const transfer = usePackState((state) => state.transfer);
+  const latest = useQuery({
+    queryKey: ['latestPack', language],
+    queryFn: () => packs.latest(language),
+    staleTime: 0,
+  });
+  const download = useAction(() => packs.download(language), onDownloaded);
+  const ownTransfer = transfer?.language === language ? transfer : null;
+
+  return {
+    latest: latest.data,
+    sizeBytes: ownTransfer?.sizeBytes ?? latest.data?.sizeBytes,
+    downloadedBytes: ownTransfer?.downloadedBytes,
+    downloading: download.pending,
+    error: download.pending ? null : (download.error ?? latest.error),
+    start: () => download.run(),
+  };
+}
