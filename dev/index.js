@@ -1,5 +1,11 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '../app/App';
+import { createDevPlatform } from './platform/devPlatform';
 
-registerRootComponent(App);
+const platform = createDevPlatform();
+
+// Browser tests and benchmarks read and fill the database through this.
+globalThis.devPlatform = platform;
+
+registerRootComponent(() => <App platform={platform} />);

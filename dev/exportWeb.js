@@ -1,0 +1,3 @@
+import { runExpo } from './expoCli.js';
+
+await runExpo(['export', '--platform', 'web', 'dev']);
