@@ -65,6 +65,11 @@ export default defineConfig([
     files: ['**/*.cjs', '*.config.js', '{bench,content,dev,e2e,server}/**/*.js'],
     languageOptions: { globals: globals.node },
   },
+  // Playwright reads a fixture's needs from its destructured argument, even when it has none.
+  {
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   {
     files: appCode,
     ignores: tests,

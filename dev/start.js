@@ -1,11 +1,12 @@
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
+import { env } from 'node:process';
 
 import { startApi } from './api/startApi.js';
 import { startExpo } from './expoCli.js';
 import { DEFAULT_API_PORT, DEFAULT_APP_PORT } from './ports.js';
 
-const { DATABASE_URL, API_PORT = DEFAULT_API_PORT, APP_PORT = DEFAULT_APP_PORT } = process.env;
+const { DATABASE_URL, API_PORT = DEFAULT_API_PORT, APP_PORT = DEFAULT_APP_PORT } = env;
 
 function addressOnNetwork() {
   const addresses = Object.values(networkInterfaces()).flat();

@@ -11,7 +11,10 @@ function findChromium() {
   return found;
 }
 
-export const launchOptions = { executablePath: findChromium(), args: ['--disable-quic'] };
+export const launchOptions = {
+  executablePath: findChromium(),
+  args: ['--disable-quic', '--use-angle=swiftshader'],
+};
 
 export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US' };
 export const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
