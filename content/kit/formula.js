@@ -2,6 +2,15 @@ import { groupThousands, isNumeric, numberTex, typedText } from './numbers.js';
 import { fillTidily } from './tidy.js';
 import { Formula, Literal } from './values.js';
 
+const GROUP = String.raw`\{(?:[^{}]|\{(?:[^{}]|\{[^{}]*\})*\})*\}`;
+const FRACTION = new RegExp(String.raw`\\frac(${GROUP}${GROUP})`, 'g');
+
+/** Inside a sentence a fraction is set small, and its exponents would be too small for a phone. */
+const withLegibleFractions = (tex) =>
+  tex.replace(FRACTION, (fraction, parts) =>
+    /[\^_]|frac/.test(parts) ? `\\dfrac${parts}` : fraction,
+  );
+
 export function texOf(value) {
   if (isNumeric(value)) return numberTex(value);
   if (typeof value === 'string') return value;
@@ -29,7 +38,7 @@ function formulaTag(fill, ...ownMarks) {
     const marks = new Set([...ownMarks, ...values.flatMap((value) => value.marks ?? [])]);
     // A definition is exempt from proof, but a longer formula built on it is not.
     if (values.length > 0 && values[0].tex !== tex) marks.delete('definition');
-    return new Formula(groupThousands(tex, '{,}'), [...marks]);
+    return new Formula(groupThousands(withLegibleFractions(tex), '{,}'), [...marks]);
   };
 }
 

@@ -44,6 +44,7 @@ const PRINTED = [
     math`2 \times \changed{${-3}} + \changed{${-1}}x`,
     tex`2 \times \class{changed}{(-3)} - \class{changed}{}x`,
   ],
+  [math`\frac{x^${2}}{3} + \frac{1}{2}`, tex`\dfrac{x^{2}}{3} + \frac{1}{2}`],
   [math`\pi${'r'}`, tex`\pi r`],
   [asWritten`${1}x^${1}`, '1x^{1}'],
   [poly([-1, 0, 1, -4]), '-x^{3} + x - 4'],

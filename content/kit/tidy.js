@@ -9,13 +9,12 @@ const BEFORE_DEGREES = /^\s*\^\{?\\circ/;
 const BEFORE_FACTOR = /^\s*([a-zA-Z]|\\(sqrt|pi|theta|ell|sin|cos|tan)(?![a-z])|\\left\|)/;
 const ONE_PIECE = /^([a-zA-Z]|[\d.]+|(\\left)?\([^()]*\))$/;
 
-export const inParentheses = (tex) =>
-  tex.includes('\\frac') ? `\\left(${tex}\\right)` : `(${tex})`;
+export const inParentheses = (tex) => (tex.includes('frac') ? `\\left(${tex}\\right)` : `(${tex})`);
 
 function isCoefficient(before, after) {
   if (/[\d.]$/.test(before)) return false;
   const opensBars = after.startsWith('|') && before.split('|').length % 2 === 1;
-  const opensAlgebra = /^\s*\([^)]*[a-zA-Z]/.test(after.replace(/\\(left|right|frac|sqrt)/g, ''));
+  const opensAlgebra = /^\s*\([^)]*[a-zA-Z]/.test(after.replace(/\\(left|right|d?frac|sqrt)/g, ''));
   return opensBars || opensAlgebra || BEFORE_FACTOR.test(after);
 }
 

@@ -27,12 +27,25 @@ export const story = {
     "zoom out" halves it. You zoom in 3 times, then 2 more times. That is too close, so you zoom
     out 7 times. How wide is the picture now, compared with how it started?`,
   picture: {
-    kind: 'numberLine',
-    description: t`Widths of 1, 2, 4 and 8.`,
-    range: [0, 8],
-    points: [1, 2, 4, 8],
+    kind: 'scene',
+    description: t`The same photo three times, each twice as wide as the one before.`,
+    backdrop: 'desk',
+    props: [
+      { prop: 'photo', id: 'start', at: 11, size: 0.45, label: t`Start` },
+      { prop: 'photo', id: 'once', at: 33, size: 0.9, label: math`\times 2` },
+      { prop: 'photo', id: 'twice', at: 72, size: 1.8, label: math`\times 2 \times 2` },
+    ],
+    notes: [{ text: [t`Zoom in: 3, then 2`, t`Zoom out: 7`], at: 28, up: 50 }],
   },
 };
+
+const widthsAt = (exponent) => ({
+  kind: 'table',
+  description: t`Powers of 2 and their values. Each is half of the one before.`,
+  head: [math`2^2`, math`2^1`, math`2^0`, math`2^{-1}`, math`2^{-2}`],
+  rows: [[4, 2, 1, math`\frac{1}{2}`, math`\frac{1}{4}`]],
+  highlight: [{ column: 2 - exponent }],
+});
 
 export const worked = {
   steps: [
@@ -41,32 +54,27 @@ export const worked = {
       caption: t`Three taps double the width three times. Write that as the power \(2^3\). The 2 is called the base. The exponent, 3, counts how many twos are multiplied.`,
     },
     {
-      math: math`2^3 \changed{\cdot 2^2}`,
-      caption: t`Two more taps multiply the width by two more twos.`,
-    },
-    {
       math: math`2^3 \cdot 2^2 = 2^{\changed{3 + 2}} = 2^5`,
-      caption: t`Three twos and two more make five. So to multiply powers of the same base, add the exponents.`,
-    },
-    {
-      math: math`\frac{2^5}{\changed{2^7}}`,
-      caption: t`Each zoom out divides the width by 2. Seven of them divide it by \(2^7\).`,
+      caption: t`The next taps multiply the width by \(2^2\). That makes five doublings in all. So to multiply powers of the same base, add the exponents.`,
     },
     {
       math: math`\frac{2^5}{2^7} = 2^{\changed{5 - 7}} = 2^{-2}`,
-      caption: t`Each halving undoes one doubling. So to divide powers of the same base, subtract the exponents.`,
+      caption: t`Seven zooms out divide the width by \(2^7\). Each one undoes a doubling. So to divide powers of the same base, subtract the exponents.`,
     },
     {
       math: math`2^{5 - \changed{5}} = 2^0 = \changed{1}`,
       caption: t`What does \(2^{-2}\) mean? Go slowly. After 5 of the zooms out, you are back at the starting width. So an exponent of 0 gives 1.`,
+      figure: widthsAt(0),
     },
     {
       math: math`2^{-2} = \changed{\frac{1}{2^2}} = \frac{1}{4}`,
       caption: t`The last 2 taps halve it twice more, so a negative exponent means divide. Your picture is \(\frac{1}{4}\) as wide as it started.`,
+      figure: widthsAt(-2),
     },
     {
       math: math`(2^3)^4 = 2^{\changed{3 \cdot 4}} = 2^{12}`,
       caption: t`What if you had done your first 3 taps 4 times over? That is 12 taps. So for a power of a power, multiply the exponents.`,
+      figure: null,
     },
   ],
 };

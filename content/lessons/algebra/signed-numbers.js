@@ -25,10 +25,20 @@ export const story = {
     questions, with a penalty of 2 points each. You complain, and the host takes away 3 of those
     penalties. What is your score now?`,
   picture: {
-    kind: 'numberLine',
-    description: t`A score of 3 on a number line.`,
-    range: [-5, 5],
-    points: [3],
+    kind: 'scene',
+    description: t`A teenager plays a quiz on a phone. The screen behind shows a score of 3. A wrong answer costs 5 points, and a missed one costs 2.`,
+    backdrop: 'stage',
+    props: [
+      { prop: 'teen', at: 22, look: 4, pose: 'phone', says: t`I missed 4!` },
+      {
+        prop: 'scoreboard',
+        at: 67,
+        up: 24,
+        size: 1.2,
+        text: [t`Score: 3`, t`Wrong: ${-5}`, t`Missed: ${-2}`],
+      },
+      { prop: 'trophy', at: 67 },
+    ],
   },
 };
 

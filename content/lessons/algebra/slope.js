@@ -30,21 +30,26 @@ export const needs = [
 ];
 
 export const story = {
-  text: t`You are saving for a concert ticket. Your jar starts with a little money in it, and you
-    add the same amount every week. After 2 weeks the jar holds $25. After 6 weeks it holds $65.
+  text: t`You are saving for a concert ticket. Your piggy bank starts with a little money in it, and you
+    add the same amount every week. After 2 weeks it holds $25. After 6 weeks it holds $65.
     An amount per week, like this one, is called a rate. How many dollars do you add each week?`,
   picture: {
-    kind: 'numberLine',
-    description: t`Savings of $25 and $65.`,
-    range: [0, 70],
-    points: [25, 65],
+    kind: 'scene',
+    description: t`A piggy bank holds $25 in week 2 and $65 in week 6. A concert poster hangs above it.`,
+    backdrop: 'desk',
+    props: [
+      { prop: 'piggyBank', id: 'before', at: 21, size: 1.2, text: money(25), label: t`Week 2` },
+      { prop: 'piggyBank', id: 'after', at: 79, size: 1.2, text: money(65), label: t`Week 6` },
+      { prop: 'poster', at: 50, up: 30, color: 'purple', text: t`Concert` },
+    ],
+    arrows: [{ from: 'before', to: 'after' }],
   },
 };
 
-const jarGraph = (description, parts) => ({
+const savingsGraph = (description, parts) => ({
   kind: 'graph',
   description,
-  x: { range: [0, 8], step: 1, title: t`Weeks` },
+  x: { range: [0, 10], step: 1, title: t`Weeks` },
   y: { range: [0, 80], step: 10, title: t`Dollars` },
   ...parts,
 });
@@ -64,30 +69,31 @@ export const worked = {
   steps: [
     {
       caption: t`Draw each fact as a point, with weeks across and dollars up. You add the same amount every week, so the graph is a straight line.`,
-      figure: jarGraph(t`A line through \((2, 25)\) and \((6, 65)\).`, savings),
+      figure: savingsGraph(t`A line through \((2, 25)\) and \((6, 65)\).`, savings),
     },
     {
       math: math`65 - 25 = \changed{40}`,
-      caption: t`From one point to the other, the money goes up $40. This change in \(y\) is called the rise.`,
-      figure: jarGraph(
+      caption: t`From $25 to $65, the money goes up $40. This change in \(y\) is called the rise.`,
+      figure: savingsGraph(
         t`The same line, with a path that goes 4 across and 40 up between the points.`,
         {
           ...savings,
-          slopeTriangles: [{ from: [2, 25], to: [6, 65] }],
+          points: savings.points.map(({ at }) => at),
+          slopeTriangles: [{ from: [2, 25], to: [6, 65], rise: t`rise`, run: t`run` }],
         },
       ),
     },
     {
-      math: [math`65 - 25 = 40`, math`6 - 2 = \changed{4}`],
-      caption: t`That takes 4 weeks. This change in \(x\) is called the run. Subtract in the same order as before: later minus earlier.`,
+      math: math`6 - 2 = \changed{4}`,
+      caption: t`From week 2 to week 6 is 4 weeks. This change in \(x\) is called the run. Subtract in the same order as before: later minus earlier.`,
     },
     {
       math: math`m = \frac{40}{4} = \changed{10}`,
       caption: t`Share the $40 among the 4 weeks: you add $10 a week. Rise divided by run is called the slope, and its letter is \(m\).`,
     },
     {
-      caption: t`The slope is how much \(y\) changes each time \(x\) goes up by 1. Your jar started with $5. What if you saved faster?`,
-      figure: jarGraph(
+      caption: t`The slope is how much \(y\) changes each time \(x\) goes up by 1. You started with $5. What if you saved faster?`,
+      figure: savingsGraph(
         t`A line from \((0, 5)\) whose slope you set, and a target at \((4, 65)\).`,
         {
           curves: ['y=mx+5'],
@@ -102,15 +108,15 @@ export const worked = {
       ),
     },
     {
-      caption: t`Now start with $60. If you leave the jar alone, the line is flat and its slope is 0. What if you spend the money?`,
-      figure: jarGraph(
+      caption: t`Now start with $60. If you leave the money alone, the line is flat and its slope is 0. What if you spend it?`,
+      figure: savingsGraph(
         t`A line from \((0, 60)\) whose slope you set, and a target at \((6, 0)\).`,
         {
           curves: ['y=mx+60'],
           points: [{ at: [6, 0], coordinates: true }],
           sliders: [{ ...weeklySlider, start: 0 }],
           goal: {
-            prompt: t`Empty the jar in exactly 6 weeks. What is \(m\)?`,
+            prompt: t`Spend it all in exactly 6 weeks. What is \(m\)?`,
             when: { m: -10 },
             found: t`Spending $10 a week is a slope of \(-10\). A line with a negative slope falls from left to right.`,
           },
