@@ -3,6 +3,7 @@ const LABEL_STRIDES = [1, 2, 4, 5, 10, 20, 50, 100];
 const SLACK = 1e-9;
 // Four digits go without a comma, so that years read as years.
 const GROUPED_FROM = 10_000;
+const GROUPED_NUMBER = /^(\\\()?[−-]?\d{1,3}(\{?,\}?\d{3})+(\.\d+)?(\\\))?$/;
 const PLAIN_RANGE = [1e-5, 1e9];
 
 /** The smallest of 1, 2 or 5 times a power of ten that is at least `rough`. */
@@ -38,4 +39,10 @@ export function formatTick(value, largest = Math.abs(value)) {
   const [whole, decimals] = String(size).split('.');
   const grouped = largest >= GROUPED_FROM ? whole.replace(/\B(?=(\d{3})+$)/g, ',') : whole;
   return `${value < 0 ? '−' : ''}${grouped}${decimals ? `.${decimals}` : ''}`;
+}
+
+/** Many languages read a comma as a decimal point, so there a lone number is grouped by spaces. */
+export function regrouped(prose, language) {
+  if (language === 'en' || !GROUPED_NUMBER.test(prose)) return prose;
+  return prose.replace(/\{,\}|,/g, (comma) => (comma === ',' ? '\u00a0' : '\\,'));
 }

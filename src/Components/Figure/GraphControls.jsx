@@ -1,19 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Slider } from '@/Components/Common';
+import { LeftToRight, Slider } from '@/Components/Common';
 import { Formula, Prose, useSpoken } from '@/Components/Math';
 import { curvesOf } from '@/figures/graph/curves';
-import { colors, space } from '@/theme';
+import { colors, space, textStyles } from '@/theme';
 
 // Tall enough for a fraction, so that one appearing moves nothing.
 const LINE_HEIGHT = 34;
 
-function NamedValue({ label, tex, size }) {
+function NamedValue({ label, tex }) {
   return (
-    <View style={styles.named}>
-      {label && <Prose text={label} variant="support" color={colors.softInk} />}
-      <Formula tex={tex} size={size} display={false} />
-    </View>
+    <LeftToRight style={styles.named}>
+      {label && <Prose text={label} color={colors.softInk} />}
+      <Formula tex={tex} size={textStyles.body.fontSize} display={false} />
+    </LeftToRight>
   );
 }
 
@@ -32,7 +32,7 @@ export function Readouts({ figure, values, equations }) {
       ))}
       {figure.readouts?.map(({ label, value }) => (
         <View key={value} style={styles.line}>
-          <NamedValue label={label} tex={`=${equations.texOf(value, values)}`} size={16} />
+          <NamedValue label={label} tex={`=${equations.texOf(value, values)}`} />
         </View>
       ))}
     </View>
@@ -52,7 +52,7 @@ export function GraphSlider({ slider, values, equations, onChange }) {
       onChange={onChange}
       style={styles.slider}
     >
-      <NamedValue label={label} tex={`${name}=${equations?.texOf(name, values) ?? ''}`} size={16} />
+      <NamedValue label={label} tex={`${name}=${equations?.texOf(name, values) ?? ''}`} />
     </Slider>
   );
 }

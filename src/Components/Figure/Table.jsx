@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native'
 
 import { Prose, useSpoken } from '@/Components/Math';
 import { RULE, layoutTable } from '@/figures/table/layout';
+import { regrouped } from '@/figures/ticks';
 import { useTranslation } from '@/i18n';
 import { OUTLINE, colors, space } from '@/theme';
 
@@ -23,6 +24,7 @@ function useCellSpeech() {
 }
 
 function Cell({ cell, label, variant, style }) {
+  const { language } = useTranslation();
   return (
     <View
       accessible
@@ -34,7 +36,7 @@ function Cell({ cell, label, variant, style }) {
       <Prose
         aria-hidden
         centered
-        text={cell.text}
+        text={regrouped(cell.text, language)}
         variant={cell.isBold ? `${variant}Bold` : variant}
         color={cell.isPicked ? colors.rustDark : colors.ink}
       />
