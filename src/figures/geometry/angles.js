@@ -1,4 +1,4 @@
-import { arcRadius, labelOpening } from '../sketch/angleMarks.js';
+import { arcRadius, labelOpening, middleOfArc } from '../sketch/angleMarks.js';
 import { curvePoints, fillMark, inkFor, labelText, mark, squareCorner } from '../sketch/marks.js';
 import { crossProduct, directionAt, distance, scaled, subtract } from '../sketch/vectors.js';
 
@@ -6,6 +6,7 @@ import { RIGHT_ANGLE_SIZE } from './lineMarks.js';
 import { openingOf, partsOf } from './parts.js';
 
 const ARC_SPACING = 4;
+const SMALLEST_ARC = 7;
 const NEIGHBOUR_STEP = 5;
 
 /** How far a ray runs before it meets a segment. */
@@ -64,6 +65,7 @@ function markLines({ opening: { center, from, sweep }, radius, right, marks = 1 
 export function drawAngles({ sketch }, angles) {
   for (const angle of angles) {
     const { key, opening, highlight } = angle;
+    if (angle.radius < SMALLEST_ARC) sketch.faults.push(`angle ${angle.of} is too cramped to mark`);
     const lines = markLines(angle);
     const stroke = inkFor(highlight);
     if (highlight) {
@@ -77,6 +79,9 @@ export function labelAngles({ sketch }, angles) {
   for (const { key, label, highlight, opening, radius, marks = 1 } of angles) {
     if (label === undefined) continue;
     const request = { key, text: labelText(label, '^\\circ'), color: inkFor(highlight) };
-    labelOpening(sketch, request, opening, radius + (marks - 1) * ARC_SPACING);
+    const rivals = angles
+      .filter((other) => !other.right && distance(other.opening.center, opening.center) > 1)
+      .map((other) => middleOfArc(other.opening, other.radius));
+    labelOpening(sketch, request, { opening, radius: radius + (marks - 1) * ARC_SPACING, rivals });
   }
 }

@@ -1,12 +1,14 @@
 import { LABEL_SIZE } from '../labels.js';
 
-import { SKETCH_LABEL_SIZE } from './createSketch.js';
-import { directionAt, evenSteps, moved, quarterTurned, toRadians } from './vectors.js';
+import { SKETCH_LABEL_SIZE, reachOf } from './createSketch.js';
+import { directionAt, directionTo, evenSteps, moved, quarterTurned, toRadians } from './vectors.js';
 
 /* An opening is `{ center, from, sweep }` in a sketch; `room` is how far out it is still itself. */
 
 const LABEL_STEP = 3;
-const FURTHEST_FROM_ARC = 36;
+const FURTHEST_FROM_ARC = { short: 36, long: 20 };
+const LONG_LABEL = 50;
+const CLEARLY_NEARER = 12;
 const SHARES = evenSteps(0.1, 0.9, 10);
 const COST_OF_LEANING = 12;
 
@@ -16,36 +18,53 @@ export function arcRadius({ sweep, room }) {
   return Math.min(wanted, 0.45 * room);
 }
 
+function gapTo([pointX, pointY], [x, y], { width, height }) {
+  const across = Math.max(0, Math.abs(x - pointX) - width / 2);
+  return Math.hypot(across, Math.max(0, Math.abs(y - pointY) - height / 2));
+}
+
+/** How far out, `share` of the way across an opening, a box first fits between the arms. */
+function reachToFit({ from, sweep }, share, size) {
+  const reaches = [0, 1].map((arm) => {
+    const turn = Math.min(Math.PI / 2, Math.abs((share - arm) * sweep));
+    return reachOf(size, quarterTurned(directionAt(from + arm * sweep))) / Math.sin(turn);
+  });
+  return Math.max(...reaches);
+}
+
+export const middleOfArc = ({ center, from, sweep }, radius) =>
+  moved(center, directionAt(from + sweep / 2), radius);
+
 /** Centres inside the opening, first those that bring the label's edge nearest the arc's middle. */
-function placesInside({ center, from, sweep, room }, radius, { width, height }) {
-  const [arcX, arcY] = moved(center, directionAt(from + sweep / 2), radius);
+function placesInside(size, { opening, radius, rivals = [] }) {
+  const arc = middleOfArc(opening, radius);
+  const furthest = FURTHEST_FROM_ARC[size.width > LONG_LABEL ? 'long' : 'short'];
   const places = [];
   for (const share of SHARES) {
-    const direction = directionAt(from + share * sweep);
-    const leaning = COST_OF_LEANING * Math.abs(share - 0.5);
-    for (
-      let reach = radius + Math.min(width, height) / 2;
-      reach < 0.8 * room;
-      reach += LABEL_STEP
-    ) {
-      const [x, y] = moved(center, direction, reach);
-      const gap = Math.hypot(
-        Math.max(0, Math.abs(x - arcX) - width / 2),
-        Math.max(0, Math.abs(y - arcY) - height / 2),
-      );
-      if (gap > FURTHEST_FROM_ARC) break;
-      places.push({ at: [x, y], cost: gap + leaning });
+    const direction = directionAt(opening.from + share * opening.sweep);
+    const nearest = Math.max(radius, reachToFit(opening, share, size));
+    for (let reach = nearest; reach < 0.8 * opening.room; reach += LABEL_STEP) {
+      const at = moved(opening.center, direction, reach);
+      const gap = gapTo(arc, at, size);
+      if (gap > furthest) break;
+      if (rivals.some((rival) => gapTo(rival, at, size) < gap + CLEARLY_NEARER)) continue;
+      places.push({ at, cost: gap + COST_OF_LEANING * Math.abs(share - 0.5) });
     }
   }
   return places.sort((first, second) => first.cost - second.cost).map(({ at }) => at);
 }
 
-/** Inside the angle if it fits, a size smaller if need be, and otherwise on a leader. */
-export function labelOpening(sketch, request, opening, radius) {
-  const places = (size) => placesInside(opening, radius, size);
+/**
+ * Labels `{ opening, radius, rivals }` from inside if there is a place that cannot be taken for one
+ * of the rival arcs', and otherwise on a leader.
+ */
+export function labelOpening(sketch, request, angle) {
+  const isLong = sketch.sized(request).width > LONG_LABEL;
+  const places = (box) => placesInside(box, angle);
   const fitsAt = (size) => sketch.tryLabel({ ...request, size }, places, { air: 1.5 });
-  if ([SKETCH_LABEL_SIZE, LABEL_SIZE].some(fitsAt)) return;
-  const bisector = directionAt(opening.from + opening.sweep / 2);
-  const target = moved(opening.center, bisector, 0.72 * radius);
-  sketch.labelWithLeader(request, target, quarterTurned(bisector));
+  if ((!isLong && fitsAt(SKETCH_LABEL_SIZE)) || fitsAt(LABEL_SIZE)) return;
+
+  const { opening, radius } = angle;
+  const target = middleOfArc(opening, 0.72 * radius);
+  sketch.labelWithLeader(request, target, quarterTurned(directionTo(opening.center, target)));
 }

@@ -104,5 +104,5 @@ export function createSketch(measure, bounds) {
     crowdLabel(request, target);
   }
 
-  return { marks, labels, faults, draw, label, tryLabel, labelWithLeader, crossesLabel };
+  return { marks, labels, faults, sized, draw, label, tryLabel, labelWithLeader, crossesLabel };
 }

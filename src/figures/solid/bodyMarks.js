@@ -37,9 +37,11 @@ export function drawEdges(sketch, placed) {
   const { key, solid, body, project, outline } = placed;
   const edges = splitByVisibility(edgesOf(body), placed);
   const cuts = splitByVisibility(cutLinesOf(solid, body), placed);
+  // Dashes would muddle a grid of cubes, unless they frame a highlighted face.
+  const showsHidden = !solid.cubes || solid.highlight?.length > 0;
   const waterline = solid.level ? [closed(body.sliceAt(solid.level).map(project))] : [];
   sketch.draw(
-    mark(`${key} hidden edges`, solid.cubes ? [] : edges.hidden, PENS.hidden),
+    mark(`${key} hidden edges`, showsHidden ? edges.hidden : [], PENS.hidden),
     mark(`${key} cuts`, cuts.seen, PENS.cut),
     mark(`${key} waterline`, waterline, PENS.water),
     mark(`${key} edges`, [...edges.seen, ...uncovered(closed(outline), placed)], PENS.seen),

@@ -71,7 +71,8 @@ function coneEnds({ height, flipped }) {
 
 function coneHeight(solid) {
   const line = coneEnds(solid);
-  return { line, squareTo: moved(line[1], RESTING_RIGHT, solid.radius), floor: true };
+  const floor = !solid.labels.radius && !solid.labels.diameter;
+  return { line, squareTo: moved(line[1], RESTING_RIGHT, solid.radius), floor };
 }
 
 function coneSlant(solid, { axes }) {

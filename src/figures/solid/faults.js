@@ -29,6 +29,7 @@ function ownFaults({ solid, body, scale }) {
   const extents = extentsOf(solid);
   const faults = [
     Math.min(...extents) * scale < THINNEST && 'is too thin to read',
+    solid.labels?.radius && solid.labels.diameter && 'can label its radius or diameter, not both',
     solid.level > body.height && 'is filled past its top',
     solid.cubes && !extents.every(Number.isInteger) && 'needs whole-number sizes for unit cubes',
     solid.cubes && scale < SMALLEST_CUBE && 'has cubes too small to read',

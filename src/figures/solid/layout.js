@@ -4,7 +4,7 @@ import { cornersOf } from '../shapes.js';
 import { SKETCH_LABEL_SIZE, createSketch } from '../sketch/createSketch.js';
 import { drawingOf, fitSketch } from '../sketch/fitSketch.js';
 import { labelText } from '../sketch/marks.js';
-import { boxAround } from '../sketch/vectors.js';
+import { add, boxAround } from '../sketch/vectors.js';
 
 import { drawEdges, drawSurfaces } from './bodyMarks.js';
 import { drawDimensions, labelDimension } from './dimensionMarks.js';
@@ -25,9 +25,9 @@ function labelCaptions(sketch, solids, frame) {
   }
 }
 
-function sketchSolids(figure, stage, { measure, lit, ...placing }) {
+function sketchSolids(figure, stage, { measure, lit, bounds, ...placing }) {
   const { solids, frame } = placeSolids(figure, stage, placing);
-  const sketch = createSketch(measure);
+  const sketch = createSketch(measure, bounds);
   if (!lit) solids.forEach((placed) => drawSurfaces(sketch, placed));
   solids.forEach((placed) => drawEdges(sketch, placed));
   const dimensions = solids.flatMap((placed) => drawDimensions(sketch, placed));
@@ -71,19 +71,18 @@ export function layoutSolid(figure, options) {
 
 /** Fitted solids in any view, with the `origins` of their bases. When `lit`, only lines and labels. */
 export function turnedDrawing(fitted, view, { lit }) {
-  const sketch = fitted.sketchOf({ view, scale: fitted.scale, lit });
+  const { width, height, offset, scale } = fitted;
+  const bounds = { x: -offset[0], y: -offset[1], width, height };
+  const sketch = fitted.sketchOf({ view, scale, lit, bounds });
   const drawing = drawingOf(sketch, fitted);
   const keptInside = (label) => ({
     ...label,
-    x: Math.max(0, Math.min(drawing.width - label.width, label.x)),
-    y: Math.max(0, Math.min(drawing.height - label.height, label.y)),
+    x: Math.max(0, Math.min(width - label.width, label.x)),
+    y: Math.max(0, Math.min(height - label.height, label.y)),
   });
   return {
     ...drawing,
     labels: drawing.labels.map(keptInside),
-    origins: sketch.solids.map(({ origin: [x, y] }) => [
-      x + fitted.offset[0],
-      y + fitted.offset[1],
-    ]),
+    origins: sketch.solids.map(({ origin }) => add(origin, offset)),
   };
 }

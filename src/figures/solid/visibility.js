@@ -2,7 +2,7 @@ import { between, distance, evenSteps, moved } from '../sketch/vectors.js';
 
 import { capsOf } from './surface.js';
 
-const LONGEST_PIECE = 8;
+const PIECE_LENGTH = 3;
 const INSIDE_MARGIN = 0.4;
 const BALL_OUTLINE = evenSteps(0, 2 * Math.PI, 72);
 
@@ -56,7 +56,7 @@ function isHidden(point, { body, axes, project, covers }) {
 function inShortPieces(points, scale) {
   const rest = points.slice(1).flatMap((to, index) => {
     const from = points[index];
-    const count = Math.max(1, Math.floor((distance(from, to) * scale) / LONGEST_PIECE));
+    const count = Math.max(1, Math.floor((distance(from, to) * scale) / PIECE_LENGTH));
     return evenSteps(0, 1, count)
       .slice(1)
       .map((share) => between(from, to, share));
@@ -83,11 +83,20 @@ const withoutStraightJoints = (points) =>
     return distance(before, point) + distance(point, after) - distance(before, after) > 1e-7;
   });
 
+/** On a lone body a straight edge is all seen or all hidden, and its middle tells which. */
+function piecesToTest(line, { body, covers, scale }) {
+  if (body.round) return line;
+  if (covers.length > 0) return inShortPieces(line, scale);
+  return line.flatMap((point, index) =>
+    index === 0 ? [point] : [between(line[index - 1], point), point],
+  );
+}
+
 /** Lines on a body's surface, projected and sorted into the stretches `seen` and `hidden`. */
 export function splitByVisibility(lines, placed) {
   const stretches = { seen: [], hidden: [] };
   for (const line of lines) {
-    const pieces = placed.body.round ? line : inShortPieces(line, placed.scale);
+    const pieces = piecesToTest(line, placed);
     for (const { hidden, points } of runsOf(pieces, (point) => isHidden(point, placed))) {
       stretches[hidden ? 'hidden' : 'seen'].push(withoutStraightJoints(points.map(placed.project)));
     }

@@ -28,7 +28,7 @@ import { angleTex, coordinatesTex } from './exactValues.js';
 
 const CENTER = [0, 0];
 const LARGEST_RADIUS = 104;
-const MARGIN = { across: 46, down: 34 };
+const MARGIN = { across: 50, down: 36 };
 const AXIS_OVERHANG = 16;
 const SPIRAL_GAP = 6;
 const CORNER_SIZE = 7;
@@ -122,7 +122,7 @@ function labelPoint(sketch, { angle, point }, tip) {
   const ways = directionsNear(directionTo(CENTER, tip));
   const request = { key: 'point', text, size: LABEL_SIZE };
   const places = (size) =>
-    [7, 11, 15, 20, 26].flatMap((gap) => ways.map((way) => besidePoint(size, tip, way, gap)));
+    [7, 11, 15, 20, 26, 32].flatMap((gap) => ways.map((way) => besidePoint(size, tip, way, gap)));
   if (!sketch.tryLabel(request, places)) sketch.labelWithLeader(request, tip, ways[0]);
 }
 
@@ -156,7 +156,11 @@ export function layoutUnitCircle(figure, { width, measure }) {
       sweep: Math.max(-Math.PI / 2, Math.min(Math.PI / 2, sweep)),
       room: radius,
     };
-    labelOpening(sketch, { key: 'angle', text, color: colors.rust }, opening, turnRadius);
+    labelOpening(
+      sketch,
+      { key: 'angle', text, color: colors.rust },
+      { opening, radius: turnRadius },
+    );
   }
   labelAxes(sketch, radius);
   return drawingOf(sketch, { width, height, offset: [width / 2, height / 2] });
