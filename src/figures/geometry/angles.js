@@ -1,4 +1,9 @@
-import { arcRadius, labelOpening, middleOfArc } from '../sketch/angleMarks.js';
+import {
+  arcRadius,
+  labelInsideAngle,
+  labelOutsideAngle,
+  middleOfArc,
+} from '../sketch/angleMarks.js';
 import { curvePoints, fillMark, inkFor, labelText, mark, squareCorner } from '../sketch/marks.js';
 import { crossProduct, directionAt, distance, scaled, subtract } from '../sketch/vectors.js';
 
@@ -75,13 +80,25 @@ export function drawAngles({ sketch }, angles) {
   }
 }
 
-export function labelAngles({ sketch }, angles) {
-  for (const { key, label, highlight, opening, radius, marks = 1 } of angles) {
-    if (label === undefined) continue;
-    const request = { key, text: labelText(label, '^\\circ'), color: inkFor(highlight) };
+const requestFor = ({ key, label, highlight }) => ({
+  key,
+  text: labelText(label, '^\\circ'),
+  color: inkFor(highlight),
+});
+
+/** Gives the angles whose labels did not fit. */
+export function labelAnglesInside({ sketch }, angles) {
+  return angles.filter((angle) => {
+    const { label, opening, radius, marks = 1 } = angle;
+    if (label === undefined) return false;
     const rivals = angles
       .filter((other) => !other.right && distance(other.opening.center, opening.center) > 1)
       .map((other) => middleOfArc(other.opening, other.radius));
-    labelOpening(sketch, request, { opening, radius: radius + (marks - 1) * ARC_SPACING, rivals });
-  }
+    const outermost = { opening, radius: radius + (marks - 1) * ARC_SPACING, rivals };
+    return !labelInsideAngle(sketch, requestFor(angle), outermost);
+  });
+}
+
+export function labelAnglesOutside({ sketch }, angles) {
+  for (const angle of angles) labelOutsideAngle(sketch, requestFor(angle), angle);
 }

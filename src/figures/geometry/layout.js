@@ -3,7 +3,7 @@ import { drawingOf, fitSketch } from '../sketch/fitSketch.js';
 import { inkFor } from '../sketch/marks.js';
 import { boxAround, centerOf, sidesOf } from '../sketch/vectors.js';
 
-import { anglesOf, drawAngles, labelAngles } from './angles.js';
+import { anglesOf, drawAngles, labelAnglesInside, labelAnglesOutside } from './angles.js';
 import { drawBrackets, labelStraights } from './lineLabels.js';
 import { drawStraights, straightsOf } from './lineMarks.js';
 import { drawDots, labelPoints } from './pointMarks.js';
@@ -39,9 +39,10 @@ function sketchFigure(figure, { shapes, bounds, scale, measure }) {
   drawStraights(scene);
   drawDots(scene);
 
-  labelAngles(scene, angles);
+  const tightAngles = labelAnglesInside(scene, angles);
   labelPoints(scene, angles);
   labelStraights(scene);
+  labelAnglesOutside(scene, tightAngles);
   labelShapes(scene);
   labelNotes(scene);
   drawBrackets(scene);

@@ -6,7 +6,7 @@ import { directionAt, directionTo, evenSteps, moved, quarterTurned, toRadians } 
 /* An opening is `{ center, from, sweep }` in a sketch; `room` is how far out it is still itself. */
 
 const LABEL_STEP = 3;
-const FURTHEST_FROM_ARC = { short: 36, long: 20 };
+const FURTHEST_FROM_ARC = { short: 36, longPerRadius: 0.7 };
 const LONG_LABEL = 50;
 const CLEARLY_NEARER = 12;
 const SHARES = evenSteps(0.1, 0.9, 10);
@@ -38,7 +38,8 @@ export const middleOfArc = ({ center, from, sweep }, radius) =>
 /** Centres inside the opening, first those that bring the label's edge nearest the arc's middle. */
 function placesInside(size, { opening, radius, rivals = [] }) {
   const arc = middleOfArc(opening, radius);
-  const furthest = FURTHEST_FROM_ARC[size.width > LONG_LABEL ? 'long' : 'short'];
+  const { short, longPerRadius } = FURTHEST_FROM_ARC;
+  const furthest = size.width > LONG_LABEL ? longPerRadius * radius + LABEL_STEP : short;
   const places = [];
   for (const share of SHARES) {
     const direction = directionAt(opening.from + share * opening.sweep);
@@ -55,16 +56,18 @@ function placesInside(size, { opening, radius, rivals = [] }) {
 }
 
 /**
- * Labels `{ opening, radius, rivals }` from inside if there is a place that cannot be taken for one
- * of the rival arcs', and otherwise on a leader.
+ * Labels `{ opening, radius, rivals }` from inside. Gives false if every place is taken, or could be
+ * mistaken for a rival arc's.
  */
-export function labelOpening(sketch, request, angle) {
+export function labelInsideAngle(sketch, request, angle) {
   const isLong = sketch.sized(request).width > LONG_LABEL;
   const places = (box) => placesInside(box, angle);
   const fitsAt = (size) => sketch.tryLabel({ ...request, size }, places, { air: 1.5 });
-  if ((!isLong && fitsAt(SKETCH_LABEL_SIZE)) || fitsAt(LABEL_SIZE)) return;
+  return (!isLong && fitsAt(SKETCH_LABEL_SIZE)) || fitsAt(LABEL_SIZE);
+}
 
-  const { opening, radius } = angle;
+export function labelOutsideAngle(sketch, request, { opening, radius }) {
   const target = middleOfArc(opening, 0.72 * radius);
-  sketch.labelWithLeader(request, target, quarterTurned(directionTo(opening.center, target)));
+  const sideways = quarterTurned(directionTo(opening.center, target));
+  sketch.labelWithLeader({ ...request, size: LABEL_SIZE }, target, sideways);
 }

@@ -91,7 +91,7 @@ export function createSketch(measure, bounds) {
       for (const direction of directionsNear(toward)) {
         const center = besidePoint(size, target, direction, length);
         const placed = centeredOn(size, center);
-        if (!isClear(padded(placed, 2))) continue;
+        if (!isClear(padded(placed, 3))) continue;
         const leader = [target, clipSegment(target, center, padded(placed, 2))[0]];
         if (crossesLabel(leader)) continue;
         const key = `leader ${request.key}`;

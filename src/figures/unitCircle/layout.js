@@ -1,7 +1,7 @@
 import { colors } from '../../theme/index.js';
 import { LABEL_SIZE, SMALL_LABEL_SIZE } from '../labels.js';
 import { arrowCorners } from '../shapes.js';
-import { arcRadius, labelOpening } from '../sketch/angleMarks.js';
+import { arcRadius, labelInsideAngle, labelOutsideAngle } from '../sketch/angleMarks.js';
 import { besideLine, besidePoint, createSketch, directionsNear } from '../sketch/createSketch.js';
 import { drawingOf } from '../sketch/fitSketch.js';
 import {
@@ -156,11 +156,9 @@ export function layoutUnitCircle(figure, { width, measure }) {
       sweep: Math.max(-Math.PI / 2, Math.min(Math.PI / 2, sweep)),
       room: radius,
     };
-    labelOpening(
-      sketch,
-      { key: 'angle', text, color: colors.rust },
-      { opening, radius: turnRadius },
-    );
+    const request = { key: 'angle', text, color: colors.rust };
+    const turn = { opening, radius: turnRadius };
+    if (!labelInsideAngle(sketch, request, turn)) labelOutsideAngle(sketch, request, turn);
   }
   labelAxes(sketch, radius);
   return drawingOf(sketch, { width, height, offset: [width / 2, height / 2] });
