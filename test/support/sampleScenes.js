@@ -132,6 +132,29 @@ export const sampleScenes = {
     { prop: 'piggyBank', on: 'table', text: '$40' },
     { prop: 'phone', at: 84, up: 8, text: ['+$15', 'a week'] },
   ]),
+  shadows: scene('park', [
+    { prop: 'shadow', at: 10, length: 16, width: '4 ft' },
+    { prop: 'teen', at: 10, look: 2, size: 0.7, label: '5 ft tall' },
+    { prop: 'shadow', at: 56, length: 32, width: '8 ft' },
+    { prop: 'tree', at: 56, size: 1.24, height: '?' },
+  ]),
+  jars: scene(
+    'desk',
+    [
+      { prop: 'coinJar', id: 'before', at: 22, size: 1.4, level: 0.3, label: ['Week 2', '$25'] },
+      { prop: 'coinJar', id: 'after', at: 78, size: 1.4, level: 0.8, label: ['Week 6', '$65'] },
+    ],
+    { arrows: [{ from: 'before', to: 'after', label: '4 weeks' }] },
+  ),
+  garden: scene('park', [
+    { prop: 'lawnMower', at: 16, tag: '$20' },
+    { prop: 'plot', at: 62, width: '\\(x + 3\\)', height: '\\(x\\)' },
+  ]),
+  parcel: scene('room', [
+    { prop: 'box', at: 32, size: 1.5, text: '3 kg', width: '10 in', height: '8 in' },
+    { prop: 'podium', at: 76 },
+    { prop: 'trophy', on: 'podium' },
+  ]),
   wheel: scene('night', [
     { prop: 'ferrisWheel', at: 28, height: '40 m' },
     { prop: 'foodTruck', at: 82, size: 0.6, flip: true },

@@ -92,6 +92,7 @@ function arrangeProp(request, setting) {
     pointAt,
     box,
     bulk: copies.length > 1 ? [box] : shape.bulk.map(boxAt),
+    measured: shape.measured && copies.length === 1 ? boxAt(shape.measured) : box,
     faces: shape.face ? copies.map((copy) => copy.boxAt(shape.face)) : [],
     slope: shape.climbs && [pointAt([0, height]), pointAt([width, 0])],
     supports: support ? [support.request, ...support.supports] : [],

@@ -35,6 +35,7 @@ const propOptions = {
   steps: whole(2, 12),
   rise: z.number().positive(),
   run: z.number().positive(),
+  length: z.number().min(5).max(90),
   snowy: z.boolean(),
   pips: whole(1, 6),
   hour: whole(0, 24),
@@ -93,6 +94,13 @@ function referenceFaults(id, requests, where) {
   return matches > 1 ? [`several props are called "${id}"; give the one you mean an id`] : [];
 }
 
+/** Whether a slope's `height` and `width`, when they are in one unit, match its rise and run. */
+function isToScale({ rise, run, height, width }) {
+  const [up, along] = [height, width].map((text) => /^([\d.]+)(\D*)$/.exec(text));
+  if (!rise || !up || up[2] !== along?.[2]) return true;
+  return Math.abs(up[1] / along[1] / (rise / run) - 1) < 0.02;
+}
+
 function propFaults(request, index, requests) {
   if (!Object.hasOwn(props, request.prop)) {
     return [`unknown prop "${request.prop}"; the props are ${Object.keys(props).join(', ')}`];
@@ -112,6 +120,8 @@ function propFaults(request, index, requests) {
     holder && !props[holder.prop]?.person && 'can only be held by a teen',
     has('text') && !holds && !face && 'has nowhere to write text; give it a label',
     has('angle') && !('rise' in options) && 'has no slope, so it takes no angle',
+    !isToScale({ ...options, ...request }) &&
+      'needs a rise and run that match its height and width',
     left > (slices ?? columns * rows) && 'has more pieces left than it started with',
     colorsOf(mix).length > MOST_IN_A_MIX && `can mix at most ${MOST_IN_A_MIX} pieces`,
   ];

@@ -49,7 +49,7 @@ function drawWithText(size, figure, { width, measure }) {
   };
   return {
     width,
-    height: CANVAS.height * zoom,
+    height: Math.floor(CANVAS.height * zoom),
     shapes: toPaths(layers, zoom).map(({ d, ...style }, index) => path(`part ${index}`, d, style)),
     labels: captions.map(toLabel),
     faults,

@@ -10,6 +10,7 @@ import { faded, ink, partWay, through, times } from './parts.js';
 
 const CLEARANCE = 9;
 const UNDERFOOT = 17;
+const LABEL_STRIP = 36;
 const ARC_POINTS = 24;
 const ANGLE_RADIUS = 26;
 
@@ -51,7 +52,7 @@ function straightMark(from, to, style, text) {
     text,
     anchors: besideLine(from, to),
     // A measurement is written on its line when that leaves both arrowheads in view.
-    inline: style === 'measure' && { anchor: partWay(from, to, 0.5), room: length - 22, isUpright },
+    inline: style === 'measure' && { anchor: partWay(from, to, 0.5), room: length - 30, isUpright },
   };
 }
 
@@ -99,20 +100,27 @@ function angleMark(corner, far, text) {
 }
 
 function heightMark(actor, actors) {
-  const { box, slope, request } = actor;
+  const { box, measured, slope, request } = actor;
   const [left, right] = [box.x - CLEARANCE, box.x + box.width + CLEARANCE];
   const clutter = (x) => {
-    const strip = { ...box, x, width: 36 };
+    const strip = { ...box, x, width: LABEL_STRIP };
     if (!containsBox(CANVAS, strip)) return Infinity;
     return actors.reduce((total, other) => total + overlapArea(strip, other.box), 0);
   };
-  const goesRight = slope ? slope[1][0] > slope[0][0] : clutter(right) <= clutter(left - 36);
+  const reachesRight = measured.x + measured.width > box.x + 0.85 * box.width;
+  const isClearerRight = reachesRight && clutter(right) <= clutter(left - LABEL_STRIP);
+  const goesRight = slope ? slope[1][0] > slope[0][0] : isClearerRight;
   const x = goesRight ? right : left;
-  return straightMark([x, box.y + box.height], [x, box.y], 'measure', request.height);
+  return straightMark(
+    [x, measured.y + measured.height],
+    [x, measured.y],
+    'measure',
+    request.height,
+  );
 }
 
 export function propMarks(actor, actors) {
-  const { box, slope, request } = actor;
+  const { measured: box, slope, request } = actor;
   const under = box.y + box.height + (box.width > 80 ? UNDERFOOT : CLEARANCE - 2);
   return [
     request.height !== undefined && heightMark(actor, actors),

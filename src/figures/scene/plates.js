@@ -47,7 +47,8 @@ export const plates = {
   says: {
     padding: [8, 5],
     gap: 7,
-    draw: (plate, tip) => withTail(plate, tip, { radius: 12, spread: 8 }),
+    draw: (plate, tip) =>
+      withTail(plate, tip, { radius: 12, spread: Math.min(8, plate.width / 6) }),
   },
   label: {
     padding: [6, 2.5],

@@ -1,7 +1,6 @@
 import { paint } from '../../../theme/index.js';
-import { band, box, disc, flat, placed, repeated, through } from '../parts.js';
-
 import { CANVAS } from '../canvas.js';
+import { band, box, disc, flat, placed, repeated, through } from '../parts.js';
 
 /* Pieces that several backdrops share. Scenery has no outlines, so that props stand out from it. */
 

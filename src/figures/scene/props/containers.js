@@ -13,6 +13,7 @@ import {
   solid,
   star,
   through,
+  times,
   tube,
 } from '../parts.js';
 
@@ -47,6 +48,15 @@ function cylinder(width, height, color) {
     ],
   };
 }
+
+const jarOf = (contents) => ({
+  glass: solid(
+    'M10 8Q10 12 6 14Q1 17 1 24V61Q1 69 9 69H45Q53 69 53 61V24Q53 17 48 14Q44 12 44 8Z',
+    paint.glass,
+  ),
+  contents,
+  lid: solid(box(7, 1, 40, 8, 2.5), paint.wood),
+});
 
 export const containers = {
   cup: {
@@ -144,19 +154,26 @@ export const containers = {
     options: { mix: { red: 5, blue: 4, yellow: 3 } },
     draw: ({ mix }) => {
       const spot = (index) => [11.5 + 10.3 * (index % 4), 62 - 10 * Math.floor(index / 4)];
-      return {
-        glass: solid(
-          'M10 8Q10 12 6 14Q1 17 1 24V61Q1 69 9 69H45Q53 69 53 61V24Q53 17 48 14Q44 12 44 8Z',
-          paint.glass,
-        ),
-        marbles: colorsOf(mix).map((color, index) => solid(disc(...spot(index), 4.8), color, 1)),
-        lid: solid(box(7, 1, 40, 8, 2.5), paint.wood),
-      };
+      return jarOf(colorsOf(mix).map((color, index) => solid(disc(...spot(index), 4.8), color, 1)));
     },
+  },
+  coinJar: {
+    size: [54, 70],
+    options: { level: 0.6 },
+    draw: ({ level }) =>
+      jarOf(
+        times(Math.round(level * 27), (index) => {
+          const row = Math.floor(index / 3);
+          const spot = { x: 12 + 14 * (index % 3) + 2 * (row % 2), y: 63 - 5.2 * row };
+          const coin = solid(oval(0, 0, 7.5, 3.6), index % 4 ? paint.yellow : paint.gold, 1);
+          return placed(coin, { ...spot, turn: ((index * 17) % 36) - 18 });
+        }),
+      ),
   },
   box: {
     size: [66, 56],
     seat: [33, 7],
+    measured: [1, 14, 50, 41],
     face: [2, 22, 48, 32],
     draw: () => ({
       front: solid(box(1, 14, 50, 41), paint.cardboard),

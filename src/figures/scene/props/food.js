@@ -156,6 +156,7 @@ export const food = {
   },
   iceCream: {
     size: [36, 74],
+    measured: [4, 31, 28, 42],
     options: { color: 'pink' },
     draw: ({ hue }) => ({
       cone: [

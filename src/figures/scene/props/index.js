@@ -18,7 +18,7 @@ import { transport } from './transport.js';
  * - Points: `foot` rests on the ground, `seat` carries another prop, `grip` goes in a hand, and
  *   `spot` is where arrows end.
  * - Boxes, as [x, y, width, height]: `face` takes text, and `bulk` lists what is not empty air,
- *   starting with the part that labels point at.
+ *   starting with the part that labels point at. Measuring arrows span `measured`.
  */
 export const props = {
   teen,

@@ -1,4 +1,5 @@
 import { hairColors, hues, paint, skinTones } from '../../../theme/index.js';
+import { STEP } from '../canvas.js';
 import {
   band,
   box,
@@ -112,6 +113,12 @@ export const nature = {
       farSide: flat('M77 5L112 68L124 54L167 138H96L104 100L82 72Z', paint.charcoal, 0.25),
       snow: solid('M76 1L99 42L87 37L78 50L68 37L53 43Z', paint.white),
     }),
+  },
+  shadow: {
+    foot: [0, 5],
+    options: { length: 20 },
+    shape: ({ length }) => ({ size: [length * STEP, 8], bulk: [[0.7 * length * STEP, 0, 1, 8]] }),
+    draw: ({ width }) => flat(`M0 2L${width - 12} 0q12 0 12 4t-12 4L0 6Z`, paint.outline, 0.45),
   },
   dog: {
     size: [68, 54],

@@ -4,12 +4,14 @@ import {
   band,
   box,
   disc,
+  discs,
   flat,
   ink,
   placed,
   repeated,
   solid,
   spokes,
+  star,
   times,
   tube,
 } from '../parts.js';
@@ -129,8 +131,29 @@ export const places = {
       ],
     }),
   },
+  plot: {
+    options: { columns: 8, rows: 5 },
+    shape: ({ columns, rows }) => ({ size: [columns * 16, rows * 16] }),
+    draw: ({ columns, rows, width, height }) => {
+      const plant = (index) => [
+        16 + 16 * (index % (columns - 1)),
+        16 + 16 * Math.floor(index / (columns - 1)),
+      ];
+      const plants = times((columns - 1) * (rows - 1), plant);
+      return {
+        edging: solid(box(0, 0, width, height, 2), paint.wood),
+        soil: solid(box(5, 5, width - 10, height - 10), hairColors.brown, 1.2),
+        leaves: flat(
+          plants.map(([x, y]) => star(x, y, 7, { points: 6, waist: 0.62 })).join(''),
+          paint.green,
+        ),
+        hearts: flat(discs(2, ...plants), paint.sunlight),
+      };
+    },
+  },
   tent: {
     size: [128, 76],
+    measured: [1, 2, 82, 73],
     options: { color: 'orange' },
     draw: ({ hue }) => ({
       side: solid('M42 2H92L127 75H80Z', hue.shade),

@@ -58,6 +58,7 @@ export const sports = {
   hoop: {
     size: [62, 166],
     spot: [24, 34],
+    measured: [0, 36, 62, 130],
     bulk: [
       [0, 0, 58, 62],
       [42, 62, 18, 104],
@@ -180,6 +181,15 @@ export const sports = {
       ),
       hub: solid(disc(42, 47, 5), paint.paper),
       pointer: solid('M39 1H53L45 19Z', paint.charcoal),
+    }),
+  },
+  podium: {
+    size: [132, 52],
+    draw: () => ({
+      second: solid(box(1, 18, 44, 33, 2), paint.silver),
+      third: solid(box(87, 28, 44, 23, 2), paint.wood),
+      first: solid(box(43, 1, 46, 50, 2), paint.yellow),
+      stars: flat(star(66, 26, 13) + star(22, 35, 9) + star(110, 40, 7), paint.white),
     }),
   },
   controller: {

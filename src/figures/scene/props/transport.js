@@ -122,6 +122,20 @@ export const transport = {
       wheels: wheels(13, 91, 34, 130),
     }),
   },
+  lawnMower: {
+    size: [88, 66],
+    options: { color: 'red' },
+    draw: ({ hue }) => ({
+      grassBag: solid('M36 40L17 31Q10 42 14 52H36Z', paint.tan),
+      handle: tube('M3 3H10L40 46', paint.steel, 2.5),
+      engine: [
+        solid(box(46, 28, 24, 16, 5), paint.charcoal),
+        ink('M52 34H64M52 38H64', 1.2, paint.silver),
+      ],
+      deck: solid('M28 57V47Q28 42 34 42H72Q86 44 87 57Z', hue.main),
+      wheels: wheels(8.5, 57, 38, 75),
+    }),
+  },
   train: {
     size: [190, 66],
     options: { color: 'red' },
