@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { chromium } from '@playwright/test';
 
+import { launchOptions } from '../e2e/support/chromium.js';
 import { colors } from '../src/theme/index.js';
 
 const ASSETS = join(import.meta.dirname, '../assets');
@@ -17,7 +18,7 @@ const ICONS = [
 ];
 
 const mark = await readFile(join(ASSETS, 'mark.svg'), 'utf8');
-const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+const browser = await chromium.launch(launchOptions);
 
 for (const { file, size, markShare, background = colors.rustBright, corners = 0 } of ICONS) {
   const page = await browser.newPage({ viewport: { width: size, height: size } });

@@ -35,9 +35,9 @@ export const brandMark = () => ({
 export const slopeBanner = () => ({
   sun: flat(disc(262, 52, 26), paint.yellow),
   farHills: flat('M0 74Q50 44 112 66T230 62T390 52V140H0Z', colors.rustBright, 0.55),
-  farPines: [pine(34, 64, 0.8, colors.rustDark), pine(54, 61, 0.6, colors.rustDark)],
+  farPines: [pine(34, 64, 0.8, colors.rustBright), pine(54, 61, 0.6, colors.rustBright)],
   nearHills: flat('M0 92Q70 72 140 82T280 62T390 66V140H0Z', colors.rustBright),
-  nearPine: pine(104, 82, 1, colors.rustDark),
+  nearPine: pine(104, 82, 1, paint.orange),
   slope: flat(`M-4 140V112H30${stairs(8, 38, 8, 4)}H394V140Z`, paint.orange),
   path: band(`M-4 112H30${stairs(8, 38, 8, 4)}H394`, colors.cream1, 4),
   foothill: flat('M0 140V132Q150 132 250 104T390 88V140Z', colors.rustTint, 0.35),

@@ -9,7 +9,11 @@ import { plates } from './plates.js';
 
 const AIR = 2;
 const WRAP_WIDTHS = [150, 112, 80, 210];
+const LEAST_WRITING = 16;
 const FAR = 1000;
+
+// A box's edge may be empty air, so a tag's string is tied further in.
+const middleOf = (box) => padded(box, -0.45 * Math.min(box.width, box.height, 66));
 
 const sidesOf = (box, sides) =>
   sides.map((toward) => {
@@ -49,7 +53,7 @@ function calloutsOf(actor, overflow) {
     },
     { plate: 'label', text: overflow, anchors: around },
     { plate: 'label', text: label, anchors: around },
-    { plate: 'tag', text: tag, anchors: around, targets: actor.bulk.map((box) => padded(box, -4)) },
+    { plate: 'tag', text: tag, anchors: around, targets: actor.bulk.map(middleOf) },
   ].map((callout) => ({ targets: actor.bulk, ...callout }));
 }
 
@@ -73,8 +77,8 @@ function placeCallout({ plate, text, anchors, targets = [] }, { taken, lines, me
   for (const maxWidth of WRAP_WIDTHS) {
     const { width, height } = measure(text, maxWidth);
     const extent = {
-      width: width + 2 * (padding[0] + AIR),
-      height: height + 2 * (padding[1] + AIR),
+      width: Math.max(width, LEAST_WRITING) + 2 * (padding[0] + AIR),
+      height: Math.max(height, LEAST_WRITING) + 2 * (padding[1] + AIR),
     };
     const surroundings = { ...CANVAS, shapes: lines, labels: taken, measure: () => extent };
     const [place] = placeLabels([{ text, anchors, gap, maxTurn: Math.PI / 2 }], surroundings);

@@ -65,7 +65,17 @@ describe('faults', () => {
     ],
     [
       'has no room, and covers',
-      [{ prop: 'tiles', at: 55, columns: 17, rows: 12, label: ['One', 'Two', 'Three'] }],
+      [
+        {
+          prop: 'tiles',
+          at: 55,
+          columns: 17,
+          rows: 12,
+          label: 'A wall of tiles',
+          size: 1.05,
+          up: -6,
+        },
+      ],
     ],
     ['a lone icon is not a picture', []],
   ])('say: %s', (message, requests) => {
