@@ -18,11 +18,11 @@ export function MathParagraph({ text, variant, color, bold, centered, style, ...
   const textStyle = [variants[variant], { color }];
   const setting = { em: textStyles[variant].fontSize * fontScale, color, bold, textStyle };
 
-  const words = splitWords(text).map(({ before, tex, after }, index) => {
+  const words = splitWords(text).map(({ before, tex, after }, index, all) => {
     const formula = tex && typesetter?.tryTypeset(tex);
     if (!formula) {
       return (
-        <Text key={index} style={textStyle}>
+        <Text key={index} style={all[index + 1]?.tex ? [textStyle, styles.beforeMath] : textStyle}>
           {before + tex + after}
         </Text>
       );
@@ -50,5 +50,7 @@ const variants = StyleSheet.create(textStyles);
 const styles = StyleSheet.create({
   words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', maxWidth: '100%' },
   centered: { justifyContent: 'center' },
+  // The text font's spaces are too narrow to set a formula apart.
+  beforeMath: { marginEnd: 2 },
   waiting: { opacity: 0 },
 });

@@ -5,8 +5,7 @@ import { breakFormula } from '@/typeset/lines';
 
 import { ALWAYS_FITS, Glyphs, boxOf } from './Glyphs';
 
-/** The text font's spaces are narrow, so a formula adds a little to the one before it. */
-const SPACE_EMS = { before: 0.1, after: 0.25 };
+const SPACE_EMS = 0.25;
 const CLEARANCE = 2;
 
 /**
@@ -29,8 +28,7 @@ export function MathWord({ before, formula, after, em, color, bold, textStyle })
     const lead = index === 0 ? before : '';
     const tail = index === lines.length - 1 ? after : ' ';
     const margins = {
-      marginStart: lead ? 0 : SPACE_EMS.before * em,
-      marginEnd: tail === ' ' ? SPACE_EMS.after * em : 0,
+      marginEnd: tail === ' ' ? SPACE_EMS * em : 0,
       marginBottom: below + CLEARANCE,
     };
 
@@ -56,6 +54,6 @@ export function MathWord({ before, formula, after, em, color, bold, textStyle })
 }
 
 const styles = StyleSheet.create({
-  word: { flexDirection: 'row', alignItems: 'baseline', maxWidth: '100%' },
+  word: { flexDirection: 'row', alignItems: 'baseline', maxWidth: '100%', paddingEnd: 1 },
   box: { flexShrink: 1, maxWidth: '100%', marginTop: CLEARANCE },
 });

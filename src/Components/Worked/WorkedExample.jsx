@@ -14,7 +14,6 @@ import { StepControls } from './StepControls';
 import { figureAt, mathAsProse } from './steps';
 import { useFollowStep } from './useFollowStep';
 
-/** On a shorter screen, earlier lines go above the figure, or they would push it out of sight. */
 const TALL_SCREEN = 780;
 
 export function WorkedExample({ steps, index, onIndexChange, onBack, onDone, onOpenCalculator }) {
@@ -41,9 +40,10 @@ export function WorkedExample({ steps, index, onIndexChange, onBack, onDone, onO
 
   const isFirst = index === 0;
   const isLast = index === steps.length - 1;
-  const isTall = screen.height >= TALL_SCREEN;
   const width = Math.min(screen.width, MAX_COLUMN_WIDTH) - 2 * space.lg;
   const figure = figureAt(steps, index);
+  // Where earlier lines would push the figure out of sight, they go above it.
+  const hasRoomUnderFigure = screen.height >= TALL_SCREEN && !figure?.goal;
   const earlierLines = !isFirst && <EarlierLines steps={steps} count={index} width={width} />;
 
   return (
@@ -54,13 +54,13 @@ export function WorkedExample({ steps, index, onIndexChange, onBack, onDone, onO
         onContentSizeChange={follow}
         contentStyle={styles.body}
       >
-        {!isTall && earlierLines}
+        {!hasRoomUnderFigure && earlierLines}
         {figure && (
           <View onStartShouldSetResponderCapture={letGo}>
             <Figure figure={figure} />
           </View>
         )}
-        {isTall && earlierLines}
+        {hasRoomUnderFigure && earlierLines}
         <StepCard
           steps={steps}
           index={index}
