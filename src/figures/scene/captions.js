@@ -1,7 +1,7 @@
 import { overlapArea, padded } from '../boxes.js';
 import { SIDES, placeLabels } from '../labels.js';
 
-import { CANVAS, centerOf, nearestIn } from './canvas.js';
+import { CANVAS, centerOf, clamp, nearestIn } from './canvas.js';
 import { placeOf } from './marks.js';
 import { plates } from './plates.js';
 
@@ -87,7 +87,10 @@ function placeCallout({ plate, text, anchors, targets = [] }, { taken, lines, me
   }
   const { place, maxWidth } =
     tries.find((tried) => !tried.place.crowded) ?? leastCrowded(tries, taken);
-  const box = padded(place, -AIR);
+  // With no clear place, it is better to hide some of a prop than to lose words at the edge.
+  const x = clamp(place.x, 0, CANVAS.width - place.width);
+  const y = clamp(place.y, 0, CANVAS.height - place.height);
+  const box = padded({ ...place, x, y }, -AIR);
   return { text, box, maxWidth, color, parts: draw(box, nearestOf(targets, centerOf(box))), plate };
 }
 
