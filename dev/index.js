@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '../app/App';
+import { LazyGallery, addressAsksForGallery } from './gallery';
 import { createDevPlatform } from './platform/devPlatform';
 
 const platform = createDevPlatform();
@@ -8,4 +9,6 @@ const platform = createDevPlatform();
 // Browser tests and benchmarks read and fill the database through this.
 globalThis.devPlatform = platform;
 
-registerRootComponent(() => <App platform={platform} />);
+const Root = addressAsksForGallery ? LazyGallery : App;
+
+registerRootComponent(() => <Root platform={platform} />);
