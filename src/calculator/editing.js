@@ -24,9 +24,19 @@ export const backspace = (draft) => insert({ ...draft, start: moveLeft(draft).st
 /** An entry that starts with an operator carries on from the last answer. A minus starts a negative. */
 export const continuesFromAnswer = (text) => /^[+*×/÷^²]$/.test(text);
 
-/** After a keyboard's change, whatever followed the cursor still does, unless it was deleted. */
-export function retype({ text, start, end }, typed) {
-  const following = text.slice(end);
-  const position = typed.endsWith(following) ? typed.length - following.length : start;
-  return caretAt(typed, Math.min(position, typed.length));
+function sharedStart(a, b) {
+  const firstDifference = a.findIndex((unit, index) => unit !== b[index]);
+  return firstDifference < 0 ? a.length : firstDifference;
+}
+
+/**
+ * Puts the cursor after whatever a keyboard changed. Phones may report the moved cursor before the
+ * new text, so the old cursor only settles which of several equal characters it was.
+ */
+export function retype({ text, end }, typed) {
+  const [before, after] = [text.split(''), typed.split('')];
+  const growth = typed.length - text.length;
+  const latest = sharedStart(before, after) + Math.max(0, growth);
+  const earliest = typed.length - sharedStart(before.reverse(), after.reverse());
+  return caretAt(typed, Math.max(earliest, Math.min(latest, end + growth)));
 }

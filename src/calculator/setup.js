@@ -4,7 +4,7 @@ import { HOME_VIEW } from './viewport.js';
 
 const asText = (value) => (typeof value === 'number' ? numberText(value) : value);
 
-function graphContents({ rows = [''], sliders = {}, table, window }) {
+function graphContents({ rows = [], sliders = {}, table, window }) {
   const texts = [
     ...rows.map((text, slot) => [rowField(slot), text]),
     ...(table?.points.flat() ?? []).map((value, index) => [TABLE_FIELDS[index], value]),
@@ -22,14 +22,15 @@ function graphContents({ rows = [''], sliders = {}, table, window }) {
 
 /**
  * What the calculator holds after a lesson's `{ tab, rows, sliders, table, window, entry, angle }`.
- * Rows or a table replace the whole graph, and whatever is not named stays as it is.
+ * Rows, a table or a window replace the whole graph, and whatever is not named stays as it is.
  */
 export function contentsFor(setup, current) {
-  const graph = (setup.rows || setup.table) && graphContents(setup);
+  const graph = (setup.rows || setup.table || setup.window) && graphContents(setup);
   const impliedTab = (graph && 'graph') || (setup.entry ? 'scientific' : current.tab);
   return {
     ...graph,
     texts: { ...(graph ?? current).texts, [ENTRY]: setup.entry ?? current.texts[ENTRY] },
+    graphsLoaded: current.graphsLoaded + (graph ? 1 : 0),
     tab: setup.tab ?? impliedTab,
     angle: setup.angle ?? current.angle,
   };

@@ -23,6 +23,8 @@ const EMPTY = {
   /** The kind of curve fitted to the table, or null when there is no table. */
   fit: null,
   view: HOME_VIEW,
+  /** Counts the graphs that lessons have loaded, so that each is shown afresh. */
+  graphsLoaded: 0,
 };
 
 export const textOf = (state, field) => state.texts[field] ?? '';
@@ -46,15 +48,17 @@ const blanks = (fields) => Object.fromEntries(fields.map((field) => [field, ''])
 export const useCalculatorStore = create((set, get) => {
   const show = (changes) => set({ ...changes, cursor: firstCursor({ ...get(), ...changes }) });
   const setTexts = (texts, changes) => set({ texts: { ...get().texts, ...texts }, ...changes });
+  // Pressing a key can take the keyboard's focus. A field takes it back when its cursor is renewed.
+  const keepTyping = (changes) => set({ ...changes, cursor: get().cursor && { ...get().cursor } });
 
   return {
     ...EMPTY,
     open: (setup) => show({ isOpen: true, ...(setup && contentsFor(setup, get())) }),
     close: () => set({ isOpen: false, isExpanded: false }),
     reset: () => set(EMPTY),
-    toggleExpanded: () => set({ isExpanded: !get().isExpanded }),
+    toggleExpanded: () => keepTyping({ isExpanded: !get().isExpanded }),
     showTab: (tab = get().tab) => show({ tab }),
-    toggleAngle: () => set({ angle: get().angle === 'rad' ? 'deg' : 'rad' }),
+    toggleAngle: () => keepTyping({ angle: get().angle === 'rad' ? 'deg' : 'rad' }),
 
     setTexts,
     clearFields: (fields) => setTexts(blanks(fields)),
@@ -62,6 +66,7 @@ export const useCalculatorStore = create((set, get) => {
     focus(field) {
       if (get().cursor?.field !== field) set({ cursor: cursorAtEnd(get(), field) });
     },
+    keepTyping,
     stopEditing: () => set({ cursor: null }),
     leaveField() {
       const field = get().cursor?.field;
@@ -89,7 +94,7 @@ export const useCalculatorStore = create((set, get) => {
       show();
     },
     toggleFraction: (id) =>
-      set({
+      keepTyping({
         history: get().history.map((line) =>
           line.id === id ? { ...line, asFraction: !line.asFraction } : line,
         ),

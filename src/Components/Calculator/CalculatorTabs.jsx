@@ -5,5 +5,6 @@ import { ScientificTab } from './Scientific/ScientificTab';
 
 export function CurrentTab() {
   const tab = useCalculatorStore((state) => state.tab);
-  return tab === 'graph' ? <GraphTab /> : <ScientificTab />;
+  const graphsLoaded = useCalculatorStore((state) => state.graphsLoaded);
+  return tab === 'graph' ? <GraphTab key={graphsLoaded} /> : <ScientificTab />;
 }

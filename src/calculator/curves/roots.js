@@ -8,6 +8,7 @@ const LARGEST_SLOPE_TREE = 300;
 /** Steps times parts of the tree: a long expression is searched more coarsely, never for longer. */
 const SEARCH_EFFORT = 40;
 const FEWEST_STEPS = 8;
+const MANY_BREAKS = 24;
 // An irrational offset keeps the grid from falling in step with a periodic curve.
 const GRID_OFFSET = Math.SQRT1_2;
 const BISECTIONS = 80;
@@ -111,7 +112,11 @@ export function findRoots(tree, range, { steps, depth, breaks = [] }) {
   const slope = depth > 0 && derivative(tree);
   const turns =
     slope && slope.size <= LARGEST_SLOPE_TREE
-      ? findRoots(slope, range, { steps, depth: depth - 1, breaks })
+      ? findRoots(slope, range, {
+          steps,
+          depth: breaks.length > MANY_BREAKS ? 0 : depth - 1,
+          breaks,
+        })
       : [];
   const affordable = Math.max(FEWEST_STEPS, Math.round((steps * SEARCH_EFFORT) / tree.size));
   const isLine = slope && isNumber(slope);

@@ -16,7 +16,7 @@ import { useGraph } from './useGraph';
 import { RAIL_WIDTH, ViewButtons } from './ViewButtons';
 import { WindowSettings } from './WindowSettings';
 
-const LIST_SHARE = 0.36;
+const LIST_SHARE = 1 / 3;
 const SHORTEST_LIST = 96;
 const SHORTEST_PLOT = 96;
 
@@ -26,7 +26,9 @@ const keypadFor = ({ cursor }) => cursor && (isRowField(cursor.field) ? ROW_PAGE
 
 /** The plot's size in the room above the keypad, or null when only the rows fit there. */
 function plotSizeIn({ width, height }) {
-  const plotHeight = Math.round(height - Math.max(SHORTEST_LIST, LIST_SHARE * height));
+  const plotHeight = Math.round(
+    Math.min(width, height - Math.max(SHORTEST_LIST, LIST_SHARE * height)),
+  );
   return plotHeight < SHORTEST_PLOT ? null : { width: width - RAIL_WIDTH, height: plotHeight };
 }
 

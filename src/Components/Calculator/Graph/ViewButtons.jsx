@@ -31,9 +31,11 @@ export const ViewButtons = memo(function ViewButtons({ size, isWindowOpen, onWin
 
   return (
     <View style={styles.rail}>
-      {buttons.slice(0, Math.floor(size.height / (MIN_TARGET + GAP))).map(({ name, ...button }) => (
-        <IconButton key={name} label={t(`calculator.view.${name}`)} {...button} />
-      ))}
+      {buttons
+        .slice(0, Math.floor((size.height + GAP) / (MIN_TARGET + GAP)))
+        .map(({ name, ...button }) => (
+          <IconButton key={name} label={t(`calculator.view.${name}`)} {...button} />
+        ))}
     </View>
   );
 });

@@ -9,8 +9,8 @@ const WHEEL_TO_DOUBLE = 400;
 
 const { moveView, stopEditing } = useCalculatorStore.getState();
 
-/** Built once, since the plot redraws on every frame of a drag. `follow` hands it the latest plot. */
-function createGestures() {
+/** What each touch does. `follow` hands it the latest plot. */
+function createHandlers() {
   let plot;
   let grabbed = null;
   let moves = [];
@@ -27,42 +27,47 @@ function createGestures() {
   const zoomAt = (touch, scale) =>
     move((shown) => zoomed(shown, scale, planePoint(shown, plot.size, touch)));
 
+  return {
+    follow(latest) {
+      plot = latest;
+    },
+    touchDown(touch) {
+      grabbed = plot.tracer.grabs(plot.trace, touch) ? plot.trace : null;
+    },
+    drag(touch) {
+      if (touch.numberOfPointers > 1) grabbed = null;
+      if (grabbed) plot.onTrace(plot.tracer.drag(grabbed, touch) ?? plot.trace);
+      else move((shown) => panned(shown, plot.size, { x: touch.changeX, y: touch.changeY }));
+    },
+    tap(touch) {
+      plot.onTrace(plot.tracer.tap(touch));
+      stopEditing();
+    },
+    pinch: ({ focalX, focalY, scaleChange }) => zoomAt({ x: focalX, y: focalY }, scaleChange),
+    wheel: ({ nativeEvent: { offsetX, offsetY, deltaY } }) =>
+      zoomAt({ x: offsetX, y: offsetY }, 2 ** (-deltaY / WHEEL_TO_DOUBLE)),
+  };
+}
+
+function createGesture(handlers) {
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(DRAG_STARTS)
     .averageTouches(true)
-    .onBegin((touch) => {
-      grabbed = plot.tracer.grabs(plot.trace, touch) ? plot.trace : null;
-    })
-    .onChange((touch) => {
-      if (touch.numberOfPointers > 1) grabbed = null;
-      if (grabbed) plot.onTrace(plot.tracer.drag(grabbed, touch) ?? plot.trace);
-      else move((shown) => panned(shown, plot.size, { x: touch.changeX, y: touch.changeY }));
-    });
-  const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onChange(({ focalX, focalY, scaleChange }) => zoomAt({ x: focalX, y: focalY }, scaleChange));
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(DRAG_STARTS)
-    .onStart((touch) => {
-      plot.onTrace(plot.tracer.tap(touch));
-      stopEditing();
-    });
-
-  return {
-    gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap),
-    onWheel: ({ nativeEvent: { offsetX, offsetY, deltaY } }) =>
-      zoomAt({ x: offsetX, y: offsetY }, 2 ** (-deltaY / WHEEL_TO_DOUBLE)),
-    follow(latest) {
-      plot = latest;
-    },
-  };
+    .onBegin(handlers.touchDown)
+    .onChange(handlers.drag);
+  const pinch = Gesture.Pinch().runOnJS(true).onChange(handlers.pinch);
+  const tap = Gesture.Tap().runOnJS(true).maxDistance(DRAG_STARTS).onStart(handlers.tap);
+  return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
 }
 
-/** Pan, pinch, wheel and trace for a plot, `{ size, tracer, trace, onTrace }`. */
+/**
+ * Pan, pinch, wheel and trace for a plot, `{ size, tracer, trace, onTrace }`.
+ * The gesture is built once, since the plot redraws on every frame of a drag.
+ */
 export function usePlotGestures(plot) {
-  const [gestures] = useState(createGestures);
-  useEffect(() => gestures.follow(plot));
-  return gestures;
+  const [handlers] = useState(createHandlers);
+  const [gesture] = useState(() => createGesture(handlers));
+  useEffect(() => handlers.follow(plot));
+  return { gesture, onWheel: handlers.wheel };
 }

@@ -12,7 +12,7 @@ export function KeyFace({ face, icon, raised, lowered, tone }) {
   const text = { color: ink, allowFontScaling: false };
   return (
     <>
-      <AppText variant="choice" style={face.length > 2 && styles.word} {...text}>
+      <AppText variant="choice" style={(face.length > 2 || face === 'ln') && styles.word} {...text}>
         {face}
       </AppText>
       {script && (

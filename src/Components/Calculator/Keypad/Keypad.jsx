@@ -11,7 +11,7 @@ import { KeyFace } from './KeyFace';
 const COLUMNS = 7;
 const TALL_SCREEN = 740;
 
-const { edit, stopEditing } = useCalculatorStore.getState();
+const { edit, keepTyping, stopEditing } = useCalculatorStore.getState();
 
 /** Types into the field that has the cursor. Typing from another page turns back to the numbers. */
 export const Keypad = memo(function Keypad({ pages, onEnter }) {
@@ -26,6 +26,7 @@ export const Keypad = memo(function Keypad({ pages, onEnter }) {
 
   const press = (key) => {
     if (key.change) edit(key.change);
+    if (key.page) keepTyping();
     if (key.action === 'enter') onEnter();
     if (key.action === 'hide') stopEditing();
     setPage(key.page ?? 'numbers');
