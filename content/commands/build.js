@@ -8,7 +8,7 @@ import { packSections, zipSections } from '../builder/pack.js';
 import { starterLessonIds } from '../outline.js';
 
 const MAX_ENGLISH_PACK_BYTES = 4_000_000;
-const SOURCE_FOLDERS = ['content', 'src/course', 'src/rules'];
+const SOURCE_FOLDERS = ['content', 'src/course', 'src/figures', 'src/rules'];
 
 const root = join(import.meta.dirname, '../..');
 const buildFolder = join(root, 'content/build');

@@ -1,4 +1,4 @@
-// Everything a lesson file imports. docs/lessons.md explains it.
+// The tools of a lesson file. docs/lessons.md explains them.
 export { countSolutions, equivalent, holds, solve, valueOf } from '../evaluator/index.js';
 export { solveSystem } from '../evaluator/lines.js';
 export { read } from '../evaluator/read.js';
