@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
 
 import { loadCalculator } from '@/Components/Calculator';
-import { loadGraphs } from '@/Components/Figure';
 import { loadTypesetter } from '@/Components/Math';
 
 // In the order a student is likely to need them.
-const LOADERS = [loadTypesetter, loadGraphs, loadCalculator];
+const LOADERS = [loadTypesetter, loadCalculator];
 const AFTER_FIRST_PAINT_MS = 300;
 
 const nextIdle = () => new Promise((resolve) => requestIdleCallback(resolve));

@@ -1,10 +1,11 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
+import { loadCalculator } from '@/Components/Calculator';
 import { loadTypesetter } from '@/Components/Math';
 
-import { Figure, loadGraphs } from '.';
+import { Figure } from '.';
 
-beforeAll(() => Promise.all([loadTypesetter(), loadGraphs()]));
+beforeAll(() => Promise.all([loadTypesetter(), loadCalculator()]));
 beforeEach(() => jest.useFakeTimers());
 
 const graph = {

@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCalculatorTabs } from '@/Components/Calculator/loadCalculator';
 import { layoutGraph } from '@/figures/graph/layout';
 import { layoutScatter } from '@/figures/graph/scatter';
 import { isGoalMet, startValues } from '@/figures/graph/sliders';
 import { space } from '@/theme';
 
 import { Drawing } from './Drawing';
-import { useEquations } from './equations';
 import { Goal } from './Goal';
 import { GraphSlider, Readouts } from './GraphControls';
 
@@ -25,7 +25,7 @@ function useSliderValues(figure) {
 
 export function Graph({ figure, width, compact, measure }) {
   const { description, sliders, goal } = figure;
-  const equations = useEquations();
+  const equations = useCalculatorTabs()?.graphEquations;
   const [values, move] = useSliderValues(figure);
   const drawing = useMemo(
     () => LAYOUTS[figure.kind](figure, { width, compact, measure, equations, values }),

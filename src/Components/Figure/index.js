@@ -1,4 +1,3 @@
 export * from './Drawing';
-export { loadGraphs } from './equations';
 export * from './Figure';
 export * from './Plot';
