@@ -5,7 +5,10 @@ import { loadTypesetter } from '@/Components/Math';
 
 import { Figure } from '.';
 
-beforeAll(() => Promise.all([loadTypesetter(), loadCalculator()]));
+// With no cache, Jest first has to compile all of MathJax and mathjs.
+const COLD_LOAD_MS = 180_000;
+
+beforeAll(() => Promise.all([loadTypesetter(), loadCalculator()]), COLD_LOAD_MS);
 beforeEach(() => jest.useFakeTimers());
 
 const graph = {
