@@ -72,7 +72,7 @@ function nearestOf(boxes, from) {
 
 /** Tries the words at each width until they find a clear place. */
 function placeCallout({ plate, text, anchors, targets = [] }, { taken, lines, measure }) {
-  const { padding, gap, color, draw } = plates[plate];
+  const { padding, gap, color, draw, drawBehindProps } = plates[plate];
   const tries = [];
   for (const maxWidth of WRAP_WIDTHS) {
     const { width, height } = measure(text, maxWidth);
@@ -91,7 +91,9 @@ function placeCallout({ plate, text, anchors, targets = [] }, { taken, lines, me
   const x = clamp(place.x, 0, CANVAS.width - place.width);
   const y = clamp(place.y, 0, CANVAS.height - place.height);
   const box = padded({ ...place, x, y }, -AIR);
-  return { text, box, maxWidth, color, parts: draw(box, nearestOf(targets, centerOf(box))), plate };
+  const tip = nearestOf(targets, centerOf(box));
+  const behindProps = drawBehindProps?.(box, tip);
+  return { text, box, maxWidth, color, plate, parts: draw(box, tip), behindProps };
 }
 
 function leastCrowded(tries, taken) {

@@ -31,6 +31,7 @@ function compose({ backdrop: name, props, arrows = [], rings = [], notes = [] },
     backdrop.draw(),
     partsOf(actors.filter((actor) => actor.isBehindCounter)),
     backdrop.counter?.draw(),
+    captions.map((caption) => caption.behindProps),
     partsOf([...actors.filter((actor) => !actor.isBehindCounter), ...marks, ...captions]),
   ];
   return { layers, captions, faults: sceneFaults({ actors, marks, captions }) };

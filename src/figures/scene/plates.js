@@ -22,9 +22,17 @@ function withTail(plate, tip, { radius, spread }) {
   return [ink(pieces.join(''), 2.6), pieces.map((piece) => flat(piece, paint.white))];
 }
 
+const sideFacing = (plate, tip) => (tip[0] > centerOf(plate)[0] + 1 ? 1 : -1);
+
+function tagString(plate, tip) {
+  const [middleX, middleY] = centerOf(plate);
+  const outward = (distance) => middleX + sideFacing(plate, tip) * (plate.width / 2 + distance);
+  return ink(`M${outward(0)} ${middleY}Q${outward(12)} ${(middleY + tip[1]) / 2} ${tip}`, 1.1);
+}
+
 function priceTag(plate, tip) {
   const [middleX, middleY] = centerOf(plate);
-  const toward = tip[0] > middleX + 1 ? 1 : -1;
+  const toward = sideFacing(plate, tip);
   const [nose, end] = [
     middleX + (toward * plate.width) / 2,
     middleX - toward * (plate.width / 2 - 5),
@@ -38,7 +46,7 @@ function priceTag(plate, tip) {
       1.3,
     ),
     hole: solid(disc(...hole, 1.8), paint.white, 1),
-    string: ink(`M${hole}Q${nose + toward * 8} ${tip[1]} ${tip}`, 1.1),
+    knot: ink(through(hole, [nose, middleY]), 1.1),
   };
 }
 
@@ -55,7 +63,7 @@ export const plates = {
     gap: 6,
     draw: (plate, tip) => withTail(plate, tip, { radius: 5, spread: 6 }),
   },
-  tag: { padding: [12, 2.5], gap: 4, draw: priceTag },
+  tag: { padding: [12, 2.5], gap: 4, draw: priceTag, drawBehindProps: tagString },
   mark: {
     padding: [5, 1.5],
     gap: 2,
