@@ -1,6 +1,6 @@
 /* eslint-disable react/no-unknown-property -- these elements are three's, not the DOM's */
-import { Canvas, useFrame } from '@react-three/fiber';
-import { useState } from 'react';
+import { Canvas, useFrame, useThree } from '@react-three/fiber';
+import { useEffect, useState } from 'react';
 
 import { ribbonOf } from '@/figures/solid/meshes';
 
@@ -9,13 +9,17 @@ import { LitSolid } from './LitSolid';
 // One unit is one point of the Drawing, with the origin in the middle.
 const CAMERA = { position: [0, 0, 1000], near: 1, far: 2000 };
 const STROKE_ORDER = 100;
+// Android can draw the first frame after a resize into a buffer of the old size.
+const FRAMES_AFTER_RESIZE = 3;
 
 /** Later solids are on top of, or inside, earlier ones. From below, a stack is the other way round. */
 function paintOrder({ solids, arrangement }, index, { pitch }) {
   return arrangement === 'stacked' && pitch < 0 ? solids.length - index : index;
 }
 
-function FrameListener({ onFrame }) {
+function Frames({ onFrame }) {
+  const { size, invalidate } = useThree();
+  useEffect(() => invalidate(FRAMES_AFTER_RESIZE), [size.width, size.height, invalidate]);
   useFrame(onFrame);
   return null;
 }
@@ -49,7 +53,7 @@ export function SolidCanvas({ figure, drawing, view, scale, onFrame }) {
   const { width, height, shapes, origins } = drawing;
   return (
     <Canvas frameloop="demand" orthographic flat camera={CAMERA}>
-      <FrameListener onFrame={onFrame} />
+      <Frames onFrame={onFrame} />
       <ambientLight intensity={1.45} />
       <directionalLight position={[-0.55, 0.75, 0.6]} intensity={1.7} />
       {figure.solids.map((solid, index) => (

@@ -126,6 +126,14 @@ function labelPoint(sketch, { angle, point }, tip) {
   if (!sketch.tryLabel(request, places)) sketch.labelWithLeader(request, tip, ways[0]);
 }
 
+/** A wide angle is labelled in its first quarter, clear of the axes. */
+function labelTurn(sketch, text, { sweep, radius, room }) {
+  const firstQuarter = Math.max(-Math.PI / 2, Math.min(Math.PI / 2, sweep));
+  const turn = { opening: { center: CENTER, from: 0, sweep: firstQuarter, room }, radius };
+  const request = { key: 'angle', text, color: colors.rust };
+  if (!labelInsideAngle(sketch, request, turn)) labelOutsideAngle(sketch, request, turn);
+}
+
 /** The circle keeps its size and place whatever the angle, so it holds still under a slider. */
 export function layoutUnitCircle(figure, { width, measure }) {
   const { angle, unit, angleLabel = true, point, triangle } = figure;
@@ -149,16 +157,9 @@ export function layoutUnitCircle(figure, { width, measure }) {
   }
   if (turnRadius && angleLabel) {
     const text = angleLabel === true ? inMath(angleTex(angle, unit)) : angleLabel;
-    // A wide angle is labelled in its first quarter, clear of the axes and the triangle.
-    const opening = {
-      center: CENTER,
-      from: 0,
-      sweep: Math.max(-Math.PI / 2, Math.min(Math.PI / 2, sweep)),
-      room: radius,
-    };
-    const request = { key: 'angle', text, color: colors.rust };
-    const turn = { opening, radius: turnRadius };
-    if (!labelInsideAngle(sketch, request, turn)) labelOutsideAngle(sketch, request, turn);
+    // Beyond the triangle's upright side, the label would read as that side's length.
+    const isInTriangle = sides.length > 0 && tip[0] > 0 && tip[1] * sweep > 0;
+    labelTurn(sketch, text, { sweep, radius: turnRadius, room: isInTriangle ? tip[0] : radius });
   }
   labelAxes(sketch, radius);
   return drawingOf(sketch, { width, height, offset: [width / 2, height / 2] });
