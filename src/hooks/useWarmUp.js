@@ -2,9 +2,10 @@ import { useEffect } from 'react';
 
 import { loadCalculator } from '@/Components/Calculator';
 import { loadTypesetter } from '@/Components/Math';
+import { warmUpSolids } from '@/Components/Solid';
 
 // In the order a student is likely to need them.
-const LOADERS = [loadTypesetter, loadCalculator];
+const LOADERS = [loadTypesetter, loadCalculator, warmUpSolids];
 const AFTER_FIRST_PAINT_MS = 300;
 
 const nextIdle = () => new Promise((resolve) => requestIdleCallback(resolve));
