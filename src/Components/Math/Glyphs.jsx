@@ -19,12 +19,18 @@ export function boxOf(formula, size) {
   };
 }
 
-/** Paints a formula as one path, from the top of a parent as wide as its box. */
-export const Glyphs = memo(function Glyphs({ formula, size, color, bold }) {
+/** Paints a formula as one path, `headroom` points under the top of a parent as wide as its box. */
+export const Glyphs = memo(function Glyphs({ formula, size, color, bold, headroom = 0 }) {
   const { width, above, below } = boxOf(formula, size);
   return (
-    <Svg width={width + 2 * BLEED} height={above + below + 2 * BLEED} style={styles.canvas}>
-      <Path {...paintFormula(formula, { x: BLEED, y: BLEED + above, size, color, bold })} />
+    <Svg
+      width={width + 2 * BLEED}
+      height={headroom + above + below + 2 * BLEED}
+      style={styles.canvas}
+    >
+      <Path
+        {...paintFormula(formula, { x: BLEED, y: BLEED + headroom + above, size, color, bold })}
+      />
     </Svg>
   );
 });

@@ -7,6 +7,9 @@ import { MathWord } from './MathWord';
 import { useSpoken } from './spoken';
 import { useTypesetter } from './typesetter';
 
+/** In ems, for the body font. It only sizes boxes; alignment uses each font's real baseline. */
+const BASELINE_BELOW_MIDDLE = 0.4;
+
 /**
  * Phones set a view inside Text off the baseline, so a sentence with math is a wrapping row of
  * words, which a screen reader hears as one.
@@ -16,7 +19,9 @@ export function MathParagraph({ text, variant, color, bold, centered, style, ...
   const spoken = useSpoken();
   const { width, fontScale } = useWindowDimensions();
   const textStyle = [variants[variant], { color }];
-  const setting = { em: textStyles[variant].fontSize * fontScale, color, bold, textStyle };
+  const { fontSize, lineHeight } = textStyles[variant];
+  const ascent = Math.floor((lineHeight / 2 + BASELINE_BELOW_MIDDLE * fontSize) * fontScale);
+  const setting = { em: fontSize * fontScale, ascent, color, bold, textStyle };
 
   const words = splitWords(text).map(({ before, tex, after }, index, all) => {
     const formula = tex && typesetter?.tryTypeset(tex);

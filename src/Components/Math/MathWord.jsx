@@ -12,7 +12,7 @@ const CLEARANCE = 2;
  * A formula in a sentence, with the text that clings to it. It moves to the next line whole.
  * Only when it is wider than a line does it become several boxes of the paragraph.
  */
-export function MathWord({ before, formula, after, em, color, bold, textStyle }) {
+export function MathWord({ before, formula, after, em, ascent, color, bold, textStyle }) {
   const [room, setRoom] = useState(Infinity);
   const fullWidth = boxOf(formula, em).width;
   const lines = breakFormula(formula, room / em);
@@ -25,6 +25,7 @@ export function MathWord({ before, formula, after, em, color, bold, textStyle })
 
   return lines.map((line, index) => {
     const { width, above, below } = boxOf(line, size);
+    const height = Math.max(above + CLEARANCE, ascent);
     const lead = index === 0 ? before : '';
     const tail = index === lines.length - 1 ? after : ' ';
     const margins = {
@@ -33,13 +34,14 @@ export function MathWord({ before, formula, after, em, color, bold, textStyle })
     };
 
     // The box ends at the formula's baseline, which is where layout takes a box's baseline to be.
+    // It is never shorter than the text, or phones measure a word's line too tall.
     const box = (
       <View
         key={index}
         onLayout={mayNotFit ? measure : undefined}
-        style={[styles.box, { width, height: above, ...margins }]}
+        style={[styles.box, { width, height, ...margins }]}
       >
-        <Glyphs formula={line} size={size} color={color} bold={bold} />
+        <Glyphs formula={line} size={size} color={color} bold={bold} headroom={height - above} />
       </View>
     );
     if (!lead && !tail.trim()) return box;
@@ -55,5 +57,5 @@ export function MathWord({ before, formula, after, em, color, bold, textStyle })
 
 const styles = StyleSheet.create({
   word: { flexDirection: 'row', alignItems: 'baseline', maxWidth: '100%', paddingEnd: 1 },
-  box: { flexShrink: 1, maxWidth: '100%', marginTop: CLEARANCE },
+  box: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -15,7 +15,7 @@ export function StepCard({ steps, index, width, take, still, onOpenCalculator })
   const step = steps[index];
 
   return (
-    <Card style={styles.card}>
+    <Card testID="worked-step" style={styles.card}>
       <AppText variant="eyebrow" color={colors.rust}>
         {t('worked.position', { step: index + 1, total: steps.length })}
       </AppText>
