@@ -5,10 +5,13 @@ import { useState } from 'react';
 import { DownloadOffer } from '@/Components/Download/DownloadOffer';
 import { guardScreen } from '@/Components/Navigation/ScreenGuard';
 import { Celebrations } from '@/Components/Rewards/Celebrations';
+import { useTestClock } from '@/hooks/useActiveTest';
 import { usePackState } from '@/hooks/useCourse';
 import { useDayChange } from '@/hooks/useDayChange';
 import { useProfile } from '@/hooks/useProfile';
+import { useServices } from '@/hooks/useServices';
 import { useWarmUp } from '@/hooks/useWarmUp';
+import { testIdOf } from '@/rules/testSession';
 import { colors } from '@/theme';
 
 import { CalculatorScreen } from '../screens/CalculatorScreen';
@@ -16,6 +19,8 @@ import { DownloadScreen } from '../screens/DownloadScreen';
 import { DrillScreen } from '../screens/DrillScreen';
 import { LessonScreen } from '../screens/LessonScreen';
 import { MistakesScreen } from '../screens/MistakesScreen';
+import { TestReviewScreen } from '../screens/TestReviewScreen';
+import { TestScreen } from '../screens/TestScreen';
 import { UnitScreen } from '../screens/UnitScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { TabNavigator } from './TabNavigator';
@@ -23,6 +28,12 @@ import { TabNavigator } from './TabNavigator';
 const Stack = createStackNavigator();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 const screenOptions = { headerShown: false, cardStyle: { flex: 1 }, cardShadowEnabled: false };
+const resuming = (session) => ({
+  routes: [
+    { name: 'Tabs', params: { screen: 'Tests' } },
+    { name: 'Test', params: { testId: testIdOf(session) } },
+  ],
+});
 
 export function RootNavigator() {
   const hasProfile = useProfile(Boolean);
@@ -30,11 +41,18 @@ export function RootNavigator() {
   const [isNewStudent, setIsNewStudent] = useState(false);
   if (!hasProfile && !isNewStudent) setIsNewStudent(true);
   const firstScreen = isNewStudent && !hasCourse ? 'Download' : 'Tabs';
+  const { session: activeTest } = useServices().tests.store.getState();
+  useTestClock();
   useDayChange();
   useWarmUp();
 
   return (
-    <NavigationContainer key={hasProfile} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      key={hasProfile}
+      theme={theme}
+      initialState={activeTest ? resuming(activeTest) : undefined}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator
         initialRouteName={hasProfile ? firstScreen : 'Welcome'}
         screenOptions={screenOptions}
@@ -52,6 +70,8 @@ export function RootNavigator() {
             />
             <Stack.Screen name="Drill" component={DrillScreen} />
             <Stack.Screen name="Mistakes" component={MistakesScreen} />
+            <Stack.Screen name="Test" component={TestScreen} />
+            <Stack.Screen name="TestReview" component={TestReviewScreen} />
             <Stack.Screen name="Calculator" component={CalculatorScreen} />
           </>
         ) : (

@@ -19,3 +19,5 @@ export function useStored(key, read) {
 }
 
 export const useLessonHistory = () => useStored('lessons', ({ lessons }) => lessons.history());
+
+export const useTestHistory = () => useStored('tests', ({ tests }) => tests.history());

@@ -95,3 +95,9 @@ export function resultOf(unorderedSessions) {
     pacing: pacingOf(sessions, answers),
   };
 }
+
+export const ANSWER_FILTERS = {
+  all: () => true,
+  missed: ({ outcome }) => outcome !== 'correct',
+  flagged: ({ flagged }) => flagged,
+};

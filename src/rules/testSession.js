@@ -5,7 +5,7 @@ export const TIME_FACTORS = [1, 1.5, 2];
 export const WARNING_SECONDS = 5 * 60;
 
 const MINUTES = { miniTest: 12, module: 35 };
-// The clock is read every second. A longer gap was spent asleep, not on a question.
+// The clock is read all the time. A longer gap was spent asleep, not on a question.
 const LONGEST_GAP_MS = 5000;
 
 export const minutesFor = (kind, timeFactor) => MINUTES[kind] * timeFactor;
@@ -19,7 +19,7 @@ const replacedAt = (list, index, value) => list.map((old, at) => (at === index ?
 const without = (list, value) => list.filter((other) => other !== value);
 const toggled = (list, value) => (list.includes(value) ? without(list, value) : [...list, value]);
 
-/** Items copy what scoring needs, so a result outlives the pack that its questions came from. */
+/** Items copy what scoring needs, so a session outlives the pack that its questions came from. */
 export function newSession({ id, mix, questions, timeFactor, sectionId, now }) {
   const kind = mix === 'mini' ? 'miniTest' : 'module';
   return {
@@ -39,6 +39,7 @@ export function newSession({ id, mix, questions, timeFactor, sectionId, now }) {
       response: emptyResponse(question),
       crossedOut: [],
       answeredAt: null,
+      correct: false,
     })),
     timesMs: questions.map(() => 0),
     flagged: [],
@@ -81,6 +82,7 @@ export function respond(session, question, response, now) {
     response,
     crossedOut: crossedOut.filter((id) => !response.includes(id)),
     answeredAt: verdict === 'correct' || verdict === 'wrong' ? now : null,
+    correct: verdict === 'correct',
   }));
 }
 
@@ -88,7 +90,7 @@ export function respond(session, question, response, now) {
 export function toggleCrossOut(session, questionId, optionId) {
   return withItem(session, questionId, ({ response, crossedOut }) => ({
     crossedOut: toggled(crossedOut, optionId),
-    ...(response.includes(optionId) && { response: [], answeredAt: null }),
+    ...(response.includes(optionId) && { response: [], answeredAt: null, correct: false }),
   }));
 }
 
@@ -102,15 +104,11 @@ function estimateFor(kind, items, firstModule) {
 }
 
 /** Give `firstModule` to grade the second module of a section, which is scored on both. */
-export function gradeSession(session, questions, firstModule) {
-  const items = session.items.map((item, index) => ({
-    ...item,
-    correct: gradeResponse(questions[index], item.response).verdict === 'correct',
-  }));
-  const { low = null, high = null, score = null } = estimateFor(session.kind, items, firstModule);
+export function gradeSession(session, firstModule) {
+  const { kind, items } = session;
+  const { low = null, high = null, score = null } = estimateFor(kind, items, firstModule);
   return {
     ...session,
-    items,
     status: secondsLeft(session) > 0 ? 'submitted' : 'expired',
     rawCorrect: items.filter((item) => item.correct).length,
     rangeLow: low,

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     ...column,
     gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingTop: space.sm,
+    paddingVertical: 6,
     borderTopWidth: 1,
     borderColor: colors.cream4,
   },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CalculatorButton } from '@/Components/Calculator';
 import { AppText, IconButton, ProgressBar } from '@/Components/Common';
 import { GlobeButton } from '@/Components/Language/GlobeButton';
+import { ReferenceButton } from '@/Components/Reference';
 import { useTranslation } from '@/i18n';
 import { colors, column, space } from '@/theme';
 
@@ -21,6 +22,7 @@ export function StudyHeader({ title, share, withTools }) {
         </AppText>
         <ProgressBar label={title} share={share} height={16} />
       </View>
+      {withTools && <ReferenceButton />}
       {withTools && <CalculatorButton />}
       <GlobeButton />
     </View>

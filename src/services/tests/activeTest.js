@@ -73,7 +73,7 @@ export function createActiveTest({ db, platform, grade }) {
     goTo: (position) => change((session) => ({ ...session, position })),
     submit: () => whileTimeLasts(finish),
 
-    /** Call every second, and on coming back to the foreground. */
+    /** Call at least once a second, and on coming back to the foreground. */
     tick: () =>
       whileTimeLasts(async (session) => {
         if (session.elapsedMs - savedElapsedMs >= SAVE_CLOCK_EVERY_MS) await save(session);

@@ -11,8 +11,6 @@ import { CodedError } from '@/utils/CodedError';
 
 /** The two ends of a session's life. Each runs inside the caller's transaction. */
 export function createTestRecords({ platform, packs, ledger }) {
-  const questionsOf = (ids) => ids.map((id) => packs.course().question(id));
-
   async function assemble(tx, { id, mix, timeFactor, sectionId, takenIds }) {
     const course = packs.course();
     const questionIds = assembleTest({
@@ -25,7 +23,7 @@ export function createTestRecords({ platform, packs, ledger }) {
     });
     if (questionIds.length < MIXES[mix].size) throw new CodedError('courseMissing');
 
-    const questions = questionsOf(questionIds);
+    const questions = questionIds.map((questionId) => course.question(questionId));
     const session = newSession({ id, mix, questions, timeFactor, sectionId, now: platform.now() });
     await insertSession(tx, session);
     return session;
@@ -33,14 +31,13 @@ export function createTestRecords({ platform, packs, ledger }) {
 
   /** Does nothing to a session that is no longer active. */
   async function grade(tx, session) {
-    const questions = questionsOf(session.questionIds);
     const [firstModule] = await listGradedSessions(tx, testIdOf(session));
-    const graded = gradeSession(session, questions, firstModule);
+    const graded = gradeSession(session, firstModule);
     if (!(await updateActiveSession(tx, graded))) return;
 
-    const answerAt = ({ response, correct, answeredAt }, index) => ({
+    const answerAt = ({ skillId, type, difficulty, response, correct, answeredAt }, index) => ({
       id: platform.newId(),
-      question: questions[index],
+      question: { id: session.questionIds[index], skillId, type, difficulty },
       context: session.kind,
       sessionId: session.id,
       response,
