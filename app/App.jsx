@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { Trouble } from '@/Components/Navigation/Trouble';
+import { PurchaseGate } from '@/Components/Profile/PurchaseGate';
 import { useBundledFonts } from '@/hooks/useBundledFonts';
 import { useLaunch } from '@/hooks/useLaunch';
 import { ServicesContext } from '@/hooks/useServices';
@@ -36,7 +37,9 @@ export function App({ platform }) {
         ) : (
           <ServicesContext value={services}>
             <QueryClientProvider client={queryClient}>
-              <RootNavigator />
+              <PurchaseGate>
+                <RootNavigator />
+              </PurchaseGate>
             </QueryClientProvider>
           </ServicesContext>
         )}

@@ -2,6 +2,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { DeletionNotice } from '@/Components/Backup/DeletionNotice';
+import { RestoreButton } from '@/Components/Backup/RestoreButton';
 import { AppText, Button, Screen, ScreenFooter, TextField } from '@/Components/Common';
 import { SaveFailure } from '@/Components/Study/SaveFailure';
 import { AgeQuestion } from '@/Components/Welcome/AgeQuestion';
@@ -18,6 +20,7 @@ export function WelcomeScreen() {
   const [oldEnough, setOldEnough] = useState();
   const [typedName, setTypedName] = useState('');
   const [submitted, setSubmitted] = useState(false);
+  const [ageRequired, setAgeRequired] = useState(false);
   const { username, code, character } = readUsername(typedName);
 
   function submit() {
@@ -35,7 +38,12 @@ export function WelcomeScreen() {
             <AppText role="heading" variant="hero">
               {t('welcome.title')}
             </AppText>
-            <AgeQuestion oldEnough={oldEnough} onChange={setOldEnough} required={submitted} />
+            <DeletionNotice />
+            <AgeQuestion
+              oldEnough={oldEnough}
+              onChange={setOldEnough}
+              required={submitted || ageRequired}
+            />
             {oldEnough !== false && (
               <>
                 <TextField
@@ -53,6 +61,7 @@ export function WelcomeScreen() {
                 />
                 {create.error && <SaveFailure />}
                 <Button title={t('welcome.start')} onPress={submit} />
+                <RestoreButton oldEnough={oldEnough} onAgeMissing={() => setAgeRequired(true)} />
               </>
             )}
           </View>

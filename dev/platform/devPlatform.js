@@ -3,27 +3,48 @@ import { Platform } from 'react-native';
 
 import { device } from '@/platform/device';
 import { createPhoneFiles } from '@/platform/files';
+import { createNetwork } from '@/platform/network';
+import { createPhoneTokens } from '@/platform/tokenStore';
 
 import { DEFAULT_API_PORT } from '../ports';
 import { createBrowserFiles } from './browserFiles';
+import { createBrowserTokens } from './browserTokens';
+import { createFakePurchases } from './fakePurchases';
+import { signInInBrowser, signInOnPhone } from './localSignIn';
 
 const apiOn = (host) => `http://${host}:${process.env.EXPO_PUBLIC_API_PORT ?? DEFAULT_API_PORT}`;
 
 function inBrowser() {
   const { hostname, search } = window.location;
+  // Each test starts an API of its own and names it in the address.
+  const apiUrl = new URLSearchParams(search).get('api') ?? apiOn(hostname);
   return {
-    // Each test starts an API of its own and names it in the address.
-    apiUrl: new URLSearchParams(search).get('api') ?? apiOn(hostname),
+    apiUrl,
     files: createBrowserFiles(),
+    tokens: createBrowserTokens(),
+    signIn: () => signInInBrowser(apiUrl),
   };
 }
 
 function onPhone() {
   const [computer] = Constants.expoConfig.hostUri.split(':');
-  return { apiUrl: apiOn(computer), files: createPhoneFiles() };
+  const apiUrl = apiOn(computer);
+  return {
+    apiUrl,
+    files: createPhoneFiles(),
+    tokens: createPhoneTokens(),
+    signIn: () => signInOnPhone(apiUrl),
+  };
 }
 
 export function createDevPlatform() {
-  const { apiUrl, ...stores } = Platform.OS === 'web' ? inBrowser() : onPhone();
-  return { ...device, ...stores, apiUrl, trustsUrl: (url) => String(url).startsWith(apiUrl) };
+  const { apiUrl, ...parts } = Platform.OS === 'web' ? inBrowser() : onPhone();
+  return {
+    ...device,
+    ...parts,
+    apiUrl,
+    trustsUrl: (url) => String(url).startsWith(apiUrl),
+    network: createNetwork(apiUrl),
+    purchases: createFakePurchases(apiUrl),
+  };
 }

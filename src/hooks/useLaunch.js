@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { createServices } from '@/services/createServices';
+import { useCalculatorStore } from '@/stores/useCalculatorStore';
 
 import { profileQuery } from './useProfile';
 
@@ -15,6 +16,11 @@ async function launch(platform) {
   const services = await createServices(platform);
   const queryClient = new QueryClient({ defaultOptions });
   services.onDataChanged(() => queryClient.invalidateQueries({ queryKey: ['stored'] }));
+  // After a restore or a delete, no screen may flash what was there before.
+  services.onProgressReplaced(() => {
+    queryClient.resetQueries({ queryKey: ['stored'], type: 'inactive' });
+    useCalculatorStore.getState().reset();
+  });
   await queryClient.fetchQuery(profileQuery(services));
   return { services, queryClient };
 }

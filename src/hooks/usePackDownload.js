@@ -18,6 +18,7 @@ export function usePackDownload(language, onDownloaded) {
 
   return {
     latest: latest.data,
+    checkLatest: latest.refetch,
     sizeBytes: ownTransfer?.sizeBytes ?? latest.data?.sizeBytes,
     downloadedBytes: ownTransfer?.downloadedBytes,
     downloading: download.pending,

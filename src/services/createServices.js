@@ -19,10 +19,11 @@ export async function createServices(platform) {
   await packs.openInstalled();
 
   const ledger = createLedger({ platform, packs });
-  const { backup, deletion } = await openAccountServices({ db, platform, client, packs, ledger });
-  const shared = { db, platform, client, packs, ledger, backup };
+  const account = await openAccountServices({ db, platform, client, packs, ledger });
+  const shared = { db, platform, client, packs, ledger, backup: account.backup };
   const tests = createTestService(shared);
   await tests.reload();
+  account.onProgressReplaced(tests.reload);
 
   return {
     now: platform.now,
@@ -33,8 +34,7 @@ export async function createServices(platform) {
     about: { appVersion: platform.appVersion, privacyUrl: `${platform.apiUrl}/privacy` },
     purchases: platform.purchases,
     packs,
-    backup,
-    deletion,
+    ...account,
     profile: createProfileService(shared),
     lessons: createLessonService(shared),
     practice: createPracticeService(shared),

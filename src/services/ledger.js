@@ -20,7 +20,7 @@ export function createLedger({ platform, packs }) {
    * `at` (milliseconds) defaults to now, and `mistakeId` to the question's id. An id that is
    * already stored is passed over, so a repeated call pays nothing.
    */
-  async function record(tx, { answers = [], lessonFinished = false }) {
+  async function record(tx, { answers = [], lessonFinished = false, testFinished = false }) {
     const now = platform.now();
     const today = localDate(now);
     const activeDates = new Set(lessonFinished ? [today] : []);
@@ -49,7 +49,7 @@ export function createLedger({ platform, packs }) {
       newStreak: (dayCounted && streakOn(facts.countedDates, today).current) || null,
       badgeIds,
     };
-    tx.afterCommit(() => recorded.emit({ answers, lessonFinished, rewards }));
+    tx.afterCommit(() => recorded.emit({ answers, lessonFinished, testFinished, rewards }));
     return rewards;
   }
 

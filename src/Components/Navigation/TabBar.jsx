@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Key } from '@/Components/Common';
+import { useBackupNeedsAttention } from '@/hooks/useBackup';
 import { useTranslation } from '@/i18n';
 import { OUTLINE, colors, column, radii, space } from '@/theme';
 
@@ -14,6 +15,7 @@ const ICONS = {
 
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
+  const backupNeedsAttention = useBackupNeedsAttention();
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -21,11 +23,13 @@ export function TabBar({ state, navigation, insets }) {
         {state.routes.map(({ key, name }, index) => {
           const selected = index === state.index;
           const color = selected ? colors.rustDark : colors.softInk;
+          const title = t(`tabs.${name}`);
+          const detail = name === 'Profile' && backupNeedsAttention && t('backup.needsAttention');
           return (
             <Key
               key={key}
               role="tab"
-              label={t(`tabs.${name}`)}
+              label={detail ? t('common.titleAndDetail', { title, detail }) : title}
               aria-selected={selected}
               tone={null}
               onPress={() => navigation.navigate(name)}
@@ -37,6 +41,7 @@ export function TabBar({ state, navigation, insets }) {
                   size={22}
                   color={color}
                 />
+                {detail && <View style={styles.dot} />}
               </View>
               <AppText
                 variant={selected ? 'captionBold' : 'caption'}
@@ -44,7 +49,7 @@ export function TabBar({ state, navigation, insets }) {
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.2}
               >
-                {t(`tabs.${name}`)}
+                {title}
               </AppText>
             </Key>
           );
@@ -59,5 +64,14 @@ const styles = StyleSheet.create({
   tabs: { ...column, flexDirection: 'row', paddingVertical: 6 },
   tab: { flex: 1 },
   iconPill: { paddingHorizontal: 14, paddingVertical: space.xs, borderRadius: radii.pill },
+  dot: {
+    position: 'absolute',
+    top: 0,
+    end: 8,
+    width: 12,
+    height: 12,
+    borderRadius: radii.pill,
+    backgroundColor: colors.red,
+  },
   selectedPill: { backgroundColor: colors.rustTint },
 });

@@ -13,7 +13,7 @@ export function createBackupService(shared) {
   const { db, platform, api, turns, link, pendingDeletes } = shared;
   const store = createStore(() => ({ due: false, uploading: false, problem: null, choice: null }));
   const marker = createDueMarker({ platform, store });
-  const choice = createChoice({ api, store, link });
+  const choice = createChoice({ ...shared, store });
   const uploader = createUploader({ ...shared, store, marker, onConflict: presentConflict });
   const summarizePhone = () => db.read(summarizeProgress);
 

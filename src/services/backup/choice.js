@@ -7,7 +7,7 @@ const brokeTableRules = (error) => /constraint failed/.test(error.message);
  * A fetched backup, held until the student says which progress to keep. Meanwhile the store's
  * `choice` is `{ backup, isLinked }`, where `backup` is its summary, or null if it is damaged.
  */
-export function createChoice({ api, store, link }) {
+export function createChoice({ api, store, link, progressReplaced }) {
   let offer = null;
 
   function present(next) {
@@ -33,6 +33,7 @@ export function createChoice({ api, store, link }) {
       const { session, backup } = offer;
       try {
         await link.make(session, backup, (tx) => replaceProgress(tx, backup.tables));
+        progressReplaced.emit();
         present(null);
         return true;
       } catch (error) {

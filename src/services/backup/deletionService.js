@@ -5,7 +5,8 @@ import { CodedError } from '@/utils/CodedError';
 import { askForIdToken } from './askForIdToken';
 
 export function createDeletionService(shared) {
-  const { db, platform, packs, api, turns, link, pendingDeletes, backup } = shared;
+  const { db, platform, packs, api, turns, link, pendingDeletes, progressReplaced, backup } =
+    shared;
 
   // The tables go last, because Welcome appears as soon as the profile is gone.
   async function wipe() {
@@ -13,6 +14,7 @@ export function createDeletionService(shared) {
     await platform.settings.clear();
     await packs.removeAll();
     await db.write(emptyAllTables);
+    progressReplaced.emit();
     await db.read(rebuildFile);
     await pendingDeletes.noteWiped();
   }

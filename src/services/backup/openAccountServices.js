@@ -1,3 +1,5 @@
+import { createSignal } from '@/utils/signal';
+
 import { createAccountApi } from '../api/accountApi';
 import { createAuthApi } from '../api/authApi';
 import { createSnapshotApi } from '../api/snapshotApi';
@@ -7,9 +9,9 @@ import { createLink } from './link';
 import { createPendingDeletes } from './pendingDeletes';
 import { createTurns } from './turns';
 
-// A lesson is backed up when it is finished. Tests, drills and mistakes count as they are answered.
-const makesBackupDue = ({ lessonFinished, answers }) =>
-  lessonFinished || answers.some(({ context }) => context !== 'lesson');
+// Drills and mistakes are often left partway, so each of their answers counts.
+const makesBackupDue = ({ lessonFinished, testFinished, answers }) =>
+  lessonFinished || testFinished || answers.some(({ context }) => context !== 'lesson');
 
 /** Wires backup and deletion, and picks up whatever the last run left unfinished. */
 export async function openAccountServices({ db, platform, client, packs, ledger }) {
@@ -21,7 +23,8 @@ export async function openAccountServices({ db, platform, client, packs, ledger 
   const turns = createTurns();
   const link = createLink({ db, platform });
   const pendingDeletes = createPendingDeletes({ platform, api, turns });
-  const shared = { db, platform, api, turns, link, pendingDeletes };
+  const progressReplaced = createSignal();
+  const shared = { db, platform, api, turns, link, pendingDeletes, progressReplaced };
   const backup = createBackupService(shared);
   const deletion = createDeletionService({ ...shared, packs, backup });
 
@@ -30,5 +33,5 @@ export async function openAccountServices({ db, platform, client, packs, ledger 
   // These use the network, so the launch does not wait for them.
   backup.resume();
   deletion.retry();
-  return { backup, deletion };
+  return { backup, deletion, onProgressReplaced: progressReplaced.subscribe };
 }

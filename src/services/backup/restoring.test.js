@@ -15,6 +15,8 @@ test('a restore rebuilds every row, and a paused lesson carries on', async () =>
   const account = newAccount();
   const first = await account.studentPhone('signed-numbers', { misses: 2 });
   await answerInDrill(first.services, 10);
+  await first.services.tests.start({ kind: 'miniTest', timeFactor: 1.5 });
+  await first.services.tests.submit();
   const { run } = await first.services.lessons.open('exponent-rules');
   const oddText = `"李'); DROP TABLE attempts;--\\\u0000😀`;
   await first.services.lessons.answer(run, { ...answerTo(run.questionIds[0]), response: oddText });
@@ -73,6 +75,7 @@ describe('a phone with 70 XP links to a backup with 900', () => {
   });
 
   test('keeping the backup replaces the progress and keeps the course', async () => {
+    await phone.services.tests.start({ kind: 'miniTest' });
     await phone.connect();
     await phone.services.backup.keepBackup();
     expect(await phone.tables()).toMatchObject({
@@ -80,6 +83,7 @@ describe('a phone with 70 XP links to a backup with 900', () => {
       lessonProgress: [{ lessonId: 'signed-numbers' }],
       contentPacks: [{ status: 'ready' }],
     });
+    expect(phone.services.tests.store.getState().session).toBeNull();
   });
 
   test('a kill before the choice leaves both sides as they were', async () => {
@@ -142,13 +146,10 @@ describe('a phone with 70 XP links to a backup with 900', () => {
 test("a backup holds neither an active test nor the phone's link", async () => {
   const account = newAccount();
   const phone = await account.studentPhone();
-  for (const status of ['submitted', 'active']) {
-    await phone.rows(
-      `INSERT INTO testSessions (id, kind, questionIds, startedAt, durationSec, status)
-       VALUES (?, 'miniTest', '[]', '2027-01-04T15:00:00.000Z', 720, ?)`,
-      [status, status],
-    );
-  }
+  const { tests } = phone.services;
+  await tests.start({ kind: 'miniTest' });
+  await tests.submit();
+  await tests.start({ kind: 'miniTest' });
   await phone.connect();
   const { tables } = await account.backup();
   expect(tables.testSessions).toMatchObject([{ status: 'submitted' }]);

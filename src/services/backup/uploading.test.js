@@ -63,6 +63,13 @@ test('a clock set back a year holds an upload for five minutes at most', async (
   await expectBackedUp();
 });
 
+test('submitting a test makes a backup due, even a blank one', async () => {
+  await phone.services.tests.start({ kind: 'miniTest' });
+  await phone.services.tests.submit();
+  await phone.wait(5 * MINUTE);
+  expect((await account.backup()).tables.testSessions).toHaveLength(1);
+});
+
 test('drills and cleared mistakes make a backup due', async () => {
   await answerInDrill(phone.services, 10);
   await phone.wait(5 * MINUTE);

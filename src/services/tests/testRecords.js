@@ -48,7 +48,7 @@ export function createTestRecords({ platform, packs, ledger }) {
     const answers = graded.items.flatMap((item, index) =>
       isAnswered(item) ? [answerAt(item, index)] : [],
     );
-    await ledger.record(tx, { answers });
+    await ledger.record(tx, { answers, testFinished: true });
   }
 
   return { assemble, grade };
