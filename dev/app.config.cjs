@@ -10,7 +10,7 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   backgroundColor,
-  icon: '../assets/icon.png',
+  icon: require.resolve('../assets/icon.png'),
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: '../assets/favicon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/favicon.png') },
 };

@@ -13,7 +13,8 @@ function findChromium() {
 
 export const launchOptions = {
   executablePath: findChromium(),
-  args: ['--disable-quic', '--use-angle=swiftshader'],
+  // With no graphics card, painting through emulated GL costs far more than painting directly.
+  args: ['--disable-quic', '--disable-gpu-compositing', '--disable-gpu-rasterization'],
 };
 
 export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US' };
