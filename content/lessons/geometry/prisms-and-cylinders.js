@@ -17,6 +17,7 @@ import {
 } from '../../kit/index.js';
 import {
   baseTimesHeight,
+  boxFigure,
   diameterAsRadius,
   findBaseArea,
   halveDiameter,
@@ -52,8 +53,7 @@ export const story = {
 };
 
 const boxSizes = { length: 10, width: 8, height: 12 };
-const popcornBox = (fields) =>
-  solidFigure(t`A box, ${10} by ${8} by ${12}.`, labelled('box', boxSizes, fields));
+const popcornBox = (fields) => boxFigure(boxSizes, fields);
 
 const cylinderFigure = (radius, height, fields) =>
   solidFigure(

@@ -11,6 +11,12 @@ export const halveDiameter = t`The radius is half of the diameter.`;
 export const diameterAsRadius = t`That uses the diameter as the radius. Halve it first.`;
 export const radiusNotSquared = t`That does not square the radius.`;
 
+export const boxFigure = (sizes, fields) =>
+  solidFigure(
+    t`A box, ${sizes.length} by ${sizes.width} by ${sizes.height}.`,
+    labelled('box', sizes, fields),
+  );
+
 const disc = (radius) => Math.PI * radius ** 2;
 
 /** The area of a level slice, a `share` of the way up each solid. */
