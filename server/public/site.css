@@ -38,6 +38,7 @@ header {
   background: linear-gradient(var(--rust), var(--rustDark));
   color: var(--white);
   text-align: center;
+  text-wrap: balance;
 }
 
 header p {

@@ -4,19 +4,19 @@ import http from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { after, before, describe, it } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { startApi } from '../../dev/api/startApi.js';
+import { forkApi } from '../../test/support/forkApi.js';
 import { databaseOptions, openDatabase } from '../src/storage/postgres/database.js';
 import { clientFor, signIn, snapshotWith } from './support/client.js';
 import { createTestDatabase } from './support/testDatabase.js';
 
 const ROUNDS = 15;
 
-describe('two instances started together on one PostgreSQL', () => {
+describe('two server processes started together on one PostgreSQL', () => {
   let database;
   let instances = [];
   before(async () => {
     database = await createTestDatabase();
-    instances = await Promise.all([1, 2].map(() => startApi({ databaseUrl: database.url })));
+    instances = await Promise.all([1, 2].map(() => forkApi({ databaseUrl: database.url })));
   });
   after(async () => {
     await Promise.all(instances.map((instance) => instance.close()));

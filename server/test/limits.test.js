@@ -42,6 +42,12 @@ describe('limits on a snapshot', () => {
     }
   });
 
+  it('refuses a small body that would parse into millions of objects', async () => {
+    const phone = await signIn(api);
+    const json = `{"schemaVersion":1,"tables":{"rows":[${'{},'.repeat(1_000_000)}{}]}}`;
+    await phone.send(gzipSync(json)).expect(refusal(413, 'tooLarge'));
+  });
+
   const damagedBodies = {
     nothing: Buffer.alloc(0),
     'plain JSON': Buffer.from(JSON.stringify(snapshotWith(1))),

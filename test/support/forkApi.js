@@ -3,7 +3,10 @@ import { once } from 'node:events';
 
 import { createQueue } from '../../src/utils/queue.js';
 
-/** The dev API in a process of its own: for Jest, which cannot load Nest, and for measuring. */
+/**
+ * The dev API in a process of its own: for Jest, which cannot load Nest, for races and for
+ * measuring. Call it from the repository's root, since Jest has no import.meta to find it by.
+ */
 export async function forkApi(options = {}) {
   const child = fork('test/support/forkedApi.js', [JSON.stringify(options)], { execArgv: [] });
   const exited = once(child, 'exit');

@@ -10,6 +10,8 @@ const gunzip = promisify(zlib.gunzip);
 const MEGABYTE = 2 ** 20;
 const MAX_GZIP_MEGABYTES = 10;
 const MAX_INFLATED_MEGABYTES = 40;
+// Parsed, 40 MB of empty objects would take a gigabyte. A real row opens one or two brackets.
+const MAX_BRACKETS = 1_000_000;
 // Each chunk is a trip to the thread pool, and zlib's own size makes hundreds of them.
 const INFLATE_CHUNK_BYTES = 256 * 1024;
 
@@ -21,7 +23,8 @@ const tooLarge = () =>
   new Refusal(
     HttpStatus.PAYLOAD_TOO_LARGE,
     'tooLarge',
-    `A snapshot may be ${MAX_GZIP_MEGABYTES} MB gzipped and ${MAX_INFLATED_MEGABYTES} MB inflated.`,
+    `A snapshot may be ${MAX_GZIP_MEGABYTES} MB gzipped and ${MAX_INFLATED_MEGABYTES} MB inflated, ` +
+      `and hold ${MAX_BRACKETS} objects and lists.`,
   );
 
 async function receive(request) {
@@ -46,7 +49,19 @@ async function inflate(gzip) {
   }
 }
 
+function hasTooManyBrackets(json) {
+  let count = 0;
+  for (const bracket of Buffer.from('{[')) {
+    for (let at = json.indexOf(bracket); at >= 0; at = json.indexOf(bracket, at + 1)) {
+      count += 1;
+      if (count > MAX_BRACKETS) return true;
+    }
+  }
+  return false;
+}
+
 function schemaVersionOf(json) {
+  if (json.length > MAX_BRACKETS && hasTooManyBrackets(json)) throw tooLarge();
   try {
     return envelope.parse(JSON.parse(json)).schemaVersion;
   } catch {

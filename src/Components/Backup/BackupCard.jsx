@@ -38,6 +38,7 @@ function Unlinked({ signedOut }) {
       {signedOut ? <BackupFailure code="signedOut" /> : <Remark>{t('backup.off.detail')}</Remark>}
       {connect.error && <BackupFailure code={connect.error.code} />}
       <Button
+        compact
         icon="logo-google"
         title={t('backup.link')}
         busy={connect.pending}

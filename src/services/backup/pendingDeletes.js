@@ -66,13 +66,11 @@ export function createPendingDeletes({ platform, api, turns }) {
     profileToWipe: async () => (await read()).profileId,
     noteWiped: () => update(() => ({ profileId: null })),
 
-    add: (profileId, linked) =>
-      update(({ accounts }) => ({
-        profileId,
-        accounts: linked
-          ? [...accounts, { accountId: linked.accountId, token: linked.token }]
-          : accounts,
-      })),
+    async add(profileId, linked) {
+      const added = linked ? [{ accountId: linked.accountId, token: linked.token }] : [];
+      await update(({ accounts }) => ({ profileId, accounts: [...accounts, ...added] }));
+      if (linked) show('sending');
+    },
 
     /** Deletes the signed-in account if it is a pending one, and says whether it was. */
     async finishFor(session) {

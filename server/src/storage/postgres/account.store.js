@@ -27,8 +27,11 @@ export class PostgresAccountStore {
     });
   }
 
-  findSession(tokenHash) {
-    return this.database.manager.findOneBy(Session, { tokenHash });
+  /** Runs on every signed-in call, so it skips the query builder. */
+  async findSession(tokenHash) {
+    const [row] = await this.database.sql`
+      SELECT account_id FROM sessions WHERE token_hash = ${tokenHash}`;
+    return row ? { tokenHash, accountId: row.account_id } : null;
   }
 
   endSession({ tokenHash, accountId }) {
