@@ -26,3 +26,7 @@ export async function submitTest(student) {
   if (await student.button('Review').isVisible()) await student.tap('Review');
   await student.tap('Submit');
 }
+
+export async function goToQuestion(student, matches) {
+  while (!matches(await student.currentQuestion())) await student.tap('Next');
+}

@@ -25,6 +25,7 @@ import { TimeWarning } from './TimeWarning';
 
 // Only the countdown redraws as the clock runs.
 const withoutClock = ({ elapsedMs, clockShiftMs, timesMs, ...session }) => session;
+const hasCrossOuts = ({ crossedOut }) => crossedOut.length > 0;
 
 export function ExamPlayer() {
   const { t } = useTranslation();
@@ -36,7 +37,7 @@ export function ExamPlayer() {
   const calculatorIsOpen = useCalculatorStore((state) => state.isOpen);
   const hasRoomForStrip = !useShortScreen() && !calculatorIsOpen;
   const [isReviewing, setReviewing] = useState(false);
-  const [isCrossingOut, setCrossingOut] = useState(false);
+  const [isCrossingOut, setCrossingOut] = useState(session.items.some(hasCrossOuts));
   const { position, items } = session;
 
   const review = () => setReviewing(true);
