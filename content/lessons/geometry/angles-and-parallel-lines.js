@@ -31,16 +31,16 @@ export const needs = ['two-step-equations', 'multi-step-equations'];
 export const story = {
   text: t`You are helping to build a set for the school play. A ladder leans from the floor up to a
     level platform. It meets the floor at an angle of 65 degrees. You need a metal bracket for the
-    corner on top, between the ladder and the platform. You cannot reach that corner to measure it.
+    corner under the platform, where the ladder joins it. You cannot reach that corner to measure it.
     What angle should the bracket have?`,
   picture: {
     kind: 'scene',
     description: t`On a stage, a ladder leans against a platform. It meets the floor at 65 degrees.`,
     backdrop: 'stage',
     props: [
-      { prop: 'teen', at: 17, look: 3, pose: 'point', size: 0.7 },
-      { prop: 'box', at: 72, size: 2.1, label: t`Level platform` },
-      { prop: 'ladder', against: 'box', rise: 15, run: 7, angle: degrees(65) },
+      { prop: 'teen', at: 15, look: 3, pose: 'point', size: 0.5 },
+      { prop: 'table', at: 68, size: 1.5, label: t`Level platform` },
+      { prop: 'ladder', against: 'table', size: 0.75, rise: 15, run: 7, angle: degrees(65) },
     ],
   },
 };
@@ -60,12 +60,12 @@ export const worked = {
       figure: ladderLines(found('BPQ', degrees('x'))),
     },
     {
-      caption: t`A line that crosses both, like the ladder, is a transversal. ${correspondingAngles}`,
+      caption: t`A line that crosses both, like the ladder, is a transversal. ${correspondingAngles} They are called corresponding angles.`,
       figure: ladderLines({ of: 'BPQ', label: degrees('x') }, found('EPB', 65)),
     },
     {
       math: math`x + 65 = \changed{180}`,
-      caption: t`${straightLine} Here that line is the ladder.`,
+      caption: t`${straightLine} That is two square corners of \(90^\circ\). Here the line is the ladder.`,
       figure: ladderLines(found('BPQ', degrees('x')), found('EPB', 65)),
     },
     {

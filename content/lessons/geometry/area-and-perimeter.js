@@ -27,7 +27,7 @@ export const story = {
     props: [
       { prop: 'teen', at: 11, look: 4, pose: 'wave', size: 0.85 },
       { prop: 'dog', at: 28, size: 0.7 },
-      { prop: 'pond', at: 54, size: 0.72, level: 0.2, width: t`${6} m` },
+      { prop: 'pond', at: 54, size: 0.72, level: 0.2, label: t`${6} m across` },
       { prop: 'sign', at: 85, text: [t`${16} m long`, t`${12} m wide`] },
     ],
   },
@@ -70,7 +70,7 @@ export const worked = {
       caption: t`${aroundTheEdge} The fence is 56 meters long.`,
       figure: parkPlan(t`A rectangle, ${16} by ${12}.`, {
         polygons: [{ of: 'ABCD', highlight: true }],
-        segments: parkSides,
+        segments: parkSides.map((side) => ({ ...side, highlight: true })),
       }),
     },
     {

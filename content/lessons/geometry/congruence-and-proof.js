@@ -44,8 +44,8 @@ export const story = {
     description: t`A teenager orders a sail with edges of 8, 7 and 5 feet.`,
     backdrop: 'beach',
     props: [
-      { prop: 'teen', at: 20, look: 5, pose: 'phone', says: t`Which three should I send?` },
-      { prop: 'boat', at: 68, size: 1.6, label: t`Edges: 8, 7, 5 ft` },
+      { prop: 'teen', at: 20, look: 7, pose: 'phone', says: t`Which three?` },
+      { prop: 'boat', at: 68, size: 1.6, label: t`8, 7 and 5 ft` },
     ],
   },
 };
@@ -88,7 +88,7 @@ export const worked = {
       }),
     },
     {
-      caption: t`Or send two edges and their corner. Only one third edge can close the gap. ${angleBetween} The A stands for an angle.`,
+      caption: t`Or send two edges and their corner. Only one length can then close the gap. ${angleBetween} The A stands for an angle.`,
       figure: sailFigure(t`Sides of 8 and 5 meet at 60 degrees.`, {
         segments: sent({ AB: 8, AC: 5 }),
         angles: sent({ CAB: 60 }),
@@ -445,7 +445,7 @@ export const templates = [
       draw.require(gap < x);
       const [tall, whole] = [x + gap, 2 * x + gap];
       const area = (x * tall) / 2;
-      const equalAngles = t`Angles \(BAC\) and \(DCE\) are equal, since each makes \(90^\circ\) with angle \(ACB\).`;
+      const equalAngles = t`Angles \(BAC\) and \(DCE\) are equal: adding angle \(ACB\) to either one gives \(90^\circ\).`;
       const congruent = t`Triangle \(ABC\) is congruent to triangle \(CDE\).`;
       return {
         prompt: t`In the figure, \(C\) lies on \(\overline{BD}\), \(AC = CE\) and \(BD = ${whole}\). Side \(AB\) is ${gap} units longer than side \(DE\). What is the area, in square units, of triangle \(ABC\)?`,
@@ -468,10 +468,11 @@ export const templates = [
           t`${congruent} ${t`The order of the letters shows which corners match.`}`,
         ],
         steps: [
+          t`In triangle \(ABC\), and along the line at \(C\), a right angle leaves \(90^\circ\) for the other two angles.`,
           equalAngles,
           t`${anglesAndSide} ${congruent}`,
           [
-            t`So \(BC = DE = x\) and \(CD = AB = x + ${gap}\). Together they make \(BD\).`,
+            t`Let \(DE = x\). Then \(BC = x\) and \(CD = AB = x + ${gap}\). Together they make \(BD\).`,
             math`x + (x + ${gap}) = ${whole}`,
           ],
           [t`${move.subtract(gap)} ${move.divide(2)}`, math`x = ${x}`],

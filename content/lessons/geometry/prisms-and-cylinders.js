@@ -38,16 +38,15 @@ export const story = {
     description: t`A teenager compares a box 12 centimeters tall with a round tub 18 centimeters tall.`,
     backdrop: 'cafe',
     props: [
-      { prop: 'popcorn', at: 25, size: 1.15, height: t`${12} cm`, width: t`${10} cm` },
-      { prop: 'teen', at: 49, look: 5, pose: 'think' },
       {
-        prop: 'can',
-        at: 74,
-        size: 1.5,
-        color: 'yellow',
-        height: t`${18} cm`,
-        label: t`Radius ${4} cm`,
+        prop: 'box',
+        at: 20,
+        size: 1.1,
+        color: 'red',
+        label: [t`${10} by ${8} cm`, t`${12} cm tall`],
       },
+      { prop: 'teen', at: 50, look: 5, pose: 'think' },
+      { prop: 'popcorn', at: 80, size: 1.65, label: [t`Radius ${4} cm`, t`${18} cm tall`] },
     ],
   },
 };

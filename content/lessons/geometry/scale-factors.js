@@ -24,7 +24,7 @@ import { labelled, solidFigure, volumeBySlices } from '../shared/solids.js';
 export const needs = ['surface-area', 'ratios-and-proportions', 'percent-change'];
 
 export const story = {
-  text: t`You make a solid game die on the school's printer. It is a cube with edges of 2 centimeters,
+  text: t`You make a solid game die on the school's 3D printer. It is a cube with edges of 2 centimeters,
     and it uses 10 grams of plastic. Now you want a giant copy with edges of 6 centimeters. A friend
     says, "Three times as big, so 30 grams." You have only 100 grams of plastic left. Is that enough?`,
   picture: {

@@ -4,7 +4,6 @@ import {
   foot,
   lengthOf,
   rightTriangle,
-  transformed,
   triangleFromAngles,
   triangleFromSides,
 } from '../../../src/figures/geometry/index.js';
@@ -16,7 +15,6 @@ import {
   isAngle,
   isLength,
   measuresOf,
-  triangleSum,
   verticalAngles,
   withCopy,
 } from '../shared/angleFacts.js';
@@ -32,11 +30,11 @@ export const story = {
     description: t`A teenager 5 feet tall has a shadow of 4 feet. A tree has a shadow of 12 feet.`,
     backdrop: 'park',
     props: [
-      { prop: 'shadow', id: 'short', at: 22, length: 13, width: t`${4} ft` },
-      { prop: 'teen', at: 22, look: 1, size: 0.42, height: t`${5} ft` },
-      { prop: 'shadow', id: 'long', at: 58, length: 39, width: t`${12} ft` },
-      { prop: 'tree', at: 58, size: 1.11, behind: true },
-      { prop: 'kite', at: 62, up: 39, size: 0.65 },
+      { prop: 'shadow', id: 'short', at: 69, length: 13, width: t`${4} ft` },
+      { prop: 'teen', at: 82, look: 1, size: 0.42, height: t`${5} ft` },
+      { prop: 'shadow', id: 'long', at: 5, length: 39, width: t`${12} ft` },
+      { prop: 'tree', at: 44, size: 1.11, behind: true },
+      { prop: 'kite', at: 47, up: 39, size: 0.65 },
     ],
   },
 };
@@ -89,7 +87,7 @@ export const worked = {
     },
     {
       math: math`\angle A = \angle D`,
-      caption: t`${sameAngles} The sunbeam is no steeper at the tree.`,
+      caption: t`${sameAngles} The sunbeam is no steeper at the tree. The sign \(\angle\) means "angle".`,
       figure: {
         ...shadows(15),
         angles: shadows(15).angles.map((angle) => ({ ...angle, highlight: true })),

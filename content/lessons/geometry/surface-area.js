@@ -29,7 +29,7 @@ export const story = {
     description: t`A teenager has mirror tiles and a box 6 inches long, 4 wide and 3 tall.`,
     backdrop: 'desk',
     props: [
-      { prop: 'teen', at: 14, look: 6, pose: 'think' },
+      { prop: 'teen', at: 17, look: 6, pose: 'think' },
       {
         prop: 'box',
         at: 50,

@@ -53,7 +53,7 @@ export function withCopy(points, { names = 'DEF', scale = 1, mirror = false } = 
   const across = (corners) => Object.values(corners).map(([x]) => x);
   const copy = transformed(points, { names, scale, mirror });
   const right = Math.max(...across(points));
-  const gap = 0.2 * (1 + scale) * right;
+  const gap = 0.3 * (1 + scale) * right;
   const shift = [right + gap - Math.min(...across(copy)), 0];
   return { ...points, ...transformed(copy, { shift }) };
 }
