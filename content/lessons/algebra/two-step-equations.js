@@ -5,7 +5,6 @@ import {
   gcd,
   gridIn,
   holds,
-  list,
   math,
   mcq,
   money,
@@ -13,7 +12,6 @@ import {
   near,
   numericChoice,
   orderSteps,
-  range,
   slip,
   solve,
   t,
@@ -30,44 +28,44 @@ import {
 export const needs = ['signed-numbers', 'multiplying-fractions', 'variables-and-like-terms'];
 
 export const story = {
-  text: t`At the gym you pick up a dumbbell that weighs 15 kilograms. Its handle weighs 3 kilograms,
+  text: t`At the gym you pick up a dumbbell that weighs 18 kilograms. Its handle weighs 4 kilograms,
     and its 2 heavy ends are identical. The numbers on the ends have worn off. You want to build
     the same dumbbell at home. How much does each end weigh?`,
   picture: {
     kind: 'scene',
-    description: t`A teenager looks at a dumbbell with 2 identical ends. It weighs 15 kilograms, and its handle weighs 3.`,
+    description: t`A teenager looks at a dumbbell with 2 identical ends. It weighs 18 kilograms, and its handle weighs 4.`,
     backdrop: 'court',
     props: [
       { prop: 'teen', at: 17, look: 4, pose: 'think' },
       { prop: 'table', at: 65, size: 1.2 },
       { prop: 'dumbbell', on: 'table', size: 1.9 },
-      { prop: 'scoreboard', at: 65, up: 42, text: [t`Total: 15 kg`, t`Handle: 3 kg`] },
+      { prop: 'scoreboard', at: 65, up: 42, text: [t`Total: 18 kg`, t`Handle: 4 kg`] },
     ],
   },
 };
 
 export const worked = {
-  where: { x: 6 },
+  where: { x: 7 },
   steps: [
     {
-      math: math`2x + 3 = 15`,
-      caption: t`Call the weight of one end \(x\). Two ends and the handle make 15. This is an equation: it says that two sides are equal.`,
+      math: math`2x + 4 = 18`,
+      caption: t`Call the weight of one end \(x\). Two ends and the handle make 18. This is an equation: it says that two sides are equal.`,
     },
     {
-      math: math`2x + 3 \changed{- 3} = 15 \changed{- 3}`,
-      caption: t`The 3 was added last, so undo it first. Subtract it from both sides to keep them equal.`,
+      math: math`2x + 4 \changed{- 4} = 18 \changed{- 4}`,
+      caption: t`Take the handle away. Subtract 4 from both sides, so that they stay equal.`,
     },
-    { math: math`2x = \changed{12}`, caption: t`So the two ends alone weigh 12 kilograms.` },
+    { math: math`2x = \changed{14}`, caption: t`Without the handle, 14 kilograms are left.` },
     {
-      math: math`\frac{2x}{\changed{2}} = \frac{12}{\changed{2}}`,
-      caption: t`\(2x\) means 2 times \(x\). Dividing undoes multiplying.`,
-    },
-    {
-      math: math`x = \changed{6}`,
-      caption: t`Each end weighs 6 kilograms. A value that makes an equation true is called its solution.`,
+      math: math`\frac{2x}{\changed{2}} = \frac{14}{\changed{2}}`,
+      caption: t`\(2x\) means 2 times \(x\). To get one end, divide both sides by 2.`,
     },
     {
-      math: math`2(\changed{6}) + 3 = 15`,
+      math: math`x = \changed{7}`,
+      caption: t`Each end weighs 7 kilograms. A value that makes an equation true is called its solution.`,
+    },
+    {
+      math: math`2(\changed{7}) + 4 = 18`,
       caption: t`To check a solution, put it back into the first equation.`,
     },
   ],
@@ -225,47 +223,47 @@ export const templates = [
     check: (x, { equations }) => holds(equations, { x }),
   }),
 
-  numericChoice('count-the-constants', {
+  numericChoice('undone-in-the-wrong-order', {
     difficulty: 3,
     build(draw) {
-      const [product, b] = [draw.pick([12, 16, 18, 20, 28, 30, 45]), draw.signed(3, 11)];
-      const factors = range(1, product).filter((factor) => product % factor === 0);
-      const positives = draw.int(2, 4);
-      const limit = factors[positives];
-      const count = factors.length + positives;
+      const [a, share, x] = [draw.int(3, 6), draw.int(3, 12), draw.int(4, 30)];
+      const [k, gap, quotient] = [a * share, (a - 1) * share, x + share];
+      const c = a * quotient;
+      draw.require(areWhole(gap / a));
+      const divideAll = t`Dividing first works only if every term is divided, including \(k\).`;
       return {
-        prompt: [
-          math`kx + ${b} = ${product + b}`,
-          t`In the given equation, \(k\) is an integer constant. The solution is an integer less than ${limit}. How many values of \(k\) are possible?`,
-        ],
-        answer: count,
+        prompt: t`To solve \(${a}x + k = ${c}\), where \(k\) is a constant, a student divides ${c} by ${a} and then subtracts \(k\). The result is ${gap} less than the correct solution. What is the correct solution?`,
+        answer: x,
         wrong: [
-          [positives, t`That counts only the positive solutions. Integers can be negative too.`],
-          [
-            factors.length,
-            t`That counts each factor of \(${product}\) once. Some work with either sign.`,
-          ],
-          [count - 2, t`That leaves out the solutions \(1\) and \(-1\).`],
-          [count + 1, t`That includes the solution \(${limit}\), which is not less than itself.`],
+          [k, slip.otherValue('k', 'x')],
+          [x - gap, t`That is the student's result.`],
+          [quotient - gap / a, t`That uses \(${gap}\) as \(k\). It is only the size of the error.`],
+          [quotient + gap, t`That adds \(${gap}\) before the student has subtracted \(k\).`],
         ],
         hints: [
-          t`A constant is a fixed number. Integers are whole numbers and their negatives. ${getAlone('kx')}`,
-          t`Which integers divide \(${product}\) exactly? Try both signs.`,
+          t`A constant is a fixed number. Write the student's result and the correct solution using \(k\).`,
+          divideAll,
         ],
         steps: [
-          [move.undoAdding(b), math`kx = ${product}`],
-          t`Both letters are integers, so \(x\) divides \(${product}\) exactly. The positive choices are ${list(factors)}.`,
-          t`Of those, ${positives} are less than ${limit}. So are all ${factors.length} of their negatives.`,
           [
-            t`Each solution comes from a different \(k\).`,
-            math`${positives} + ${factors.length} = ${count}`,
+            divideAll,
+            math`x + \frac{k}{${a}} = ${quotient}`,
+            math`x = ${quotient} - \frac{k}{${a}}`,
           ],
+          [
+            t`The student took away all of \(k\) instead, which was \(${gap}\) too much.`,
+            math`k - \frac{k}{${a}} = ${gap}`,
+          ],
+          [t`${move.multiply(a)} ${move.combine}`, math`${a - 1}k = ${a * gap}`],
+          [move.divide(a - 1), math`k = ${k}`],
+          [move.substitute(k, 'k'), math`x = ${quotient} - \frac{${k}}{${a}} = ${x}`],
         ],
+        where: { x, k },
       };
     },
-    check(count, { equations: [equation], numbers: [limit] }) {
-      const isAllowed = (x) => near(x, Math.round(x)) && Math.round(x) < limit;
-      return count === range(-50, 50).filter((k) => solve(equation, { k }).some(isAllowed)).length;
+    check(x, { equations, numbers: [total, divisor, gap] }) {
+      const [k] = solve(equations, { x });
+      return near(total / divisor - k + gap, x);
     },
   }),
 
