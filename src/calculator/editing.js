@@ -33,9 +33,11 @@ function sharedStart(a, b) {
  * Puts the cursor after whatever a keyboard changed. Phones may report the moved cursor before the
  * new text, so the old cursor only settles which of several equal characters it was.
  */
-export function retype({ text, end }, typed) {
-  const [before, after] = [text.split(''), typed.split('')];
+export function retype({ text, start, end }, typed) {
   const growth = typed.length - text.length;
+  if (start < end) return caretAt(typed, Math.max(0, end + growth));
+
+  const [before, after] = [text.split(''), typed.split('')];
   const latest = sharedStart(before, after) + Math.max(0, growth);
   const earliest = typed.length - sharedStart(before.reverse(), after.reverse());
   return caretAt(typed, Math.max(earliest, Math.min(latest, end + growth)));

@@ -26,6 +26,14 @@ export function createTracer({ scene, curves, shown, size }) {
     return at && { kind: 'point', row: place.row, at };
   }
 
+  function keyPointAt({ row, at }) {
+    const keyPoints = keyPointsIn(scene, shown);
+    if (!Number.isNaN(at[1])) return nearest(keyPoints, at, units, DRAG_SNAP);
+    return keyPoints.find(
+      (point) => point.kind === 'hole' && point.row === row && point.at[0] === at[0],
+    );
+  }
+
   return {
     tap(touch) {
       const target = targetOf(touch);
@@ -51,7 +59,7 @@ export function createTracer({ scene, curves, shown, size }) {
         scene.rows[row].kind === 'function'
           ? { kind: 'point', row, at: traceAcross(scene.rows[row], target, options) }
           : pointOnCurve(nearestOnCurves(curveOf(row), target, units));
-      const keyPoint = point && nearest(keyPointsIn(scene, shown), point.at, units, DRAG_SNAP);
+      const keyPoint = point && keyPointAt(point);
       return keyPoint ? { ...keyPoint, row } : point;
     },
   };
