@@ -44,7 +44,6 @@ export const story = {
 
 const HIGHWAY = '3x+4y=60';
 const SIGNAL = [HIGHWAY, 'x^2+y^2=k^2'];
-const MAP_WINDOW = [-24, 24, -18, 18];
 const map = (description, parts) => ({
   kind: 'graph',
   description,
@@ -63,11 +62,11 @@ export const worked = {
   steps: [
     {
       math: math`x^2 + y^2 = k^2`,
-      caption: t`The edge of the signal is a circle with radius \(k\). Type it, and the highway in another row. The extra letter gets a slider. Drag it up to 10.`,
+      caption: t`The edge of the signal is a circle with radius \(k\). Type it, and the highway in another row. The extra letter gets a slider. Drag it up to 10, and zoom out to see both graphs.`,
       figure: map(t`A circle of radius 10 does not reach the line.`, {
         curves: [HIGHWAY, 'x^2+y^2=100'],
       }),
-      calculator: { rows: SIGNAL, window: MAP_WINDOW },
+      calculator: { rows: SIGNAL },
     },
     {
       caption: t`There is still a gap. ${widen} On the calculator, tap the button beside the slider and set its max to 16.`,
@@ -80,7 +79,7 @@ export const worked = {
           found: t`They meet at exactly one point. Such a line is called a tangent.`,
         },
       }),
-      calculator: { rows: SIGNAL, sliders: { k: { value: 10 } }, window: MAP_WINDOW },
+      calculator: { rows: SIGNAL, sliders: { k: { value: 10 } } },
     },
     {
       math: math`k = \changed{12}`,
@@ -105,7 +104,7 @@ export const worked = {
         curves: [HIGHWAY, 'x^2+y^2<=144'],
         points: [{ at: [-8, 4], coordinates: true }],
       }),
-      calculator: { rows: [HIGHWAY, 'x^2+y^2≤144', '(-8,4)'], window: MAP_WINDOW },
+      calculator: { rows: [HIGHWAY, 'x^2+y^2≤144', '(-8,4)'] },
     },
     {
       caption: t`In Desmos, type the equation and click the offer to add a slider for \(k\). Click a number at either end of the slider to change its range and step.`,
