@@ -2,7 +2,6 @@ import {
   ask,
   equivalent,
   frac,
-  gridIn,
   holds,
   math,
   mcq,
@@ -266,7 +265,7 @@ export const templates = [
       near(valueOf(option, { p: 37 }), 37 * (1 + up / 100) * (1 - down / 100)),
   }),
 
-  gridIn('numbers-that-fit', {
+  numericChoice('numbers-that-fit', {
     difficulty: 3,
     build(draw) {
       const [x, y] = [draw.int(3, 8), draw.int(2, 5)];

@@ -246,7 +246,7 @@ export const templates = [
     check: (count, { equations: [curve, line] }) => count === countSolutions(curve, { y: line }),
   }),
 
-  gridIn('the-hidden-crossing', {
+  numericChoice('the-hidden-crossing', {
     difficulty: 2,
     build(draw) {
       const [seen, x, m, b] = [draw.int(-3, -1), draw.int(6, 13), draw.int(2, 4), draw.int(3, 9)];
@@ -260,6 +260,7 @@ export const templates = [
         ],
         answer: y,
         wrong: [
+          [seen, t`That is the \(x\)-value of the other crossing.`],
           [x, slip.otherValue('x', 'y')],
           [seenY, t`That crossing has a negative \(x\). Zoom out to find the other one.`],
         ],

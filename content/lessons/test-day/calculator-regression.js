@@ -151,7 +151,7 @@ const gapsOf = (values) => values.slice(1).map((value, index) => value - values[
 const isSteady = (values) => !near(values[0], 0) && values.every((value) => near(value, values[0]));
 
 export const templates = [
-  gridIn('fit-a-quadratic', {
+  numericChoice('fit-a-quadratic', {
     difficulty: 1,
     build(draw) {
       const [a, b, c] = [draw.signed(2, 3), draw.signed(2, 9), draw.int(2, 20)];
@@ -167,6 +167,7 @@ export const templates = [
         ),
         answer: f(x),
         wrong: [
+          [(a * x) ** 2 + b * x + c, t`That squares \(${a}\) as well. Only \(x\) is squared.`],
           [c, slip.otherValue('f(0)', math`f(${x})`)],
           [f(x) - c, t`That leaves out the last term, \(${c}\).`],
         ],

@@ -305,7 +305,7 @@ export const templates = [
     check: (value, { formulas: [expression] }) => near(value, round(valueOf(expression), 2)),
   }),
 
-  gridIn('missing-frequency', {
+  numericChoice('missing-frequency', {
     difficulty: 3,
     build(draw) {
       const values = ascending(draw.distinct(4, 4, 30));

@@ -6,19 +6,20 @@ import {
   gcd,
   gridIn,
   holds,
-  matchPairs,
+  isIncreasing,
+  list,
   math,
   mcq,
   money,
   move,
   multiSelect,
   near,
+  orderSteps,
   percent,
   round,
   slip,
   solve,
   t,
-  valueOf,
   verbatim,
 } from '../../kit/index.js';
 
@@ -179,35 +180,25 @@ export const templates = [
     check: (entry, { numbers: [value] }) => near(entry, value),
   }),
 
-  matchPairs('lookalike-numbers', {
+  orderSteps('lookalike-entries', {
     difficulty: 1,
     build(draw) {
-      const [whole, bottom] = [draw.int(2, 9), draw.pick([2, 4, 5])];
-      draw.require(gcd(whole, bottom) === 1);
-      const [number, value] = [mixed(whole, 1, bottom), whole + 1 / bottom];
-      const tops = [10 * whole + 1, whole];
+      const [whole, bottom] = [draw.int(3, 9), draw.pick([2, 4, 5])];
+      const tops = [whole, whole * bottom + 1, 10 * whole + 1];
+      const [small, proper, squashed] = tops.map((top) => verbatim(`${top}/${bottom}`));
+      const entries = [small, verbatim(`${whole}.1`), proper, squashed];
+      const divide = t`For a fraction, divide the top by the bottom.`;
       return {
-        prompt: t`Match each number to the decimal that you could type for it.`,
-        answer: [
-          [number, value],
-          [mixed(whole, 1, 10), whole + 0.1],
-          ...tops.map((top) => [frac(top, bottom), top / bottom]),
-        ],
-        hints: [t`For a mixed number, add the fraction to the whole number.`],
+        prompt: t`Four students try to type ${mixed(whole, 1, bottom)}. ${ask.orderByValue}`,
+        answer: entries,
+        hints: [divide],
         steps: [
-          [
-            t`For a mixed number, add the fraction to the whole number.`,
-            math`${number} = ${whole} + ${1 / bottom} = ${value}`,
-            math`${mixed(whole, 1, 10)} = ${whole} + 0.1 = ${whole + 0.1}`,
-          ],
-          [
-            t`For a fraction, divide the top by the bottom.`,
-            ...tops.map((top) => math`${top} \div ${bottom} = ${top / bottom}`),
-          ],
+          [divide, ...tops.map((top) => math`${top} \div ${bottom} = ${top / bottom}`)],
+          t`So the order is ${list(entries)}. Only ${proper} equals ${mixed(whole, 1, bottom)}.`,
         ],
       };
     },
-    check: (number, entry) => isAccepted(entry, valueOf(number)),
+    check: (entries) => isIncreasing(entries.map((entry) => Number(frac(entry)))),
   }),
 
   mcq('only-the-number', {

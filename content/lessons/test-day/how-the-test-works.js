@@ -243,7 +243,7 @@ export const templates = [
       near(left * 60 + done * seconds, minutes * 60),
   }),
 
-  gridIn('split-between-modules', {
+  numericChoice('split-between-modules', {
     difficulty: 3,
     story: true,
     build(draw) {

@@ -1,6 +1,7 @@
 import {
   ascending,
   gridIn,
+  isIncreasing,
   list,
   math,
   move,
@@ -8,6 +9,7 @@ import {
   numericChoice,
   orderSteps,
   percent,
+  read,
   sum,
   t,
   valueOf,
@@ -190,36 +192,31 @@ export const templates = [
     }),
   }),
 
-  gridIn('budget-the-rest', {
+  orderSteps('check-your-pace', {
     difficulty: 2,
-    story: true,
     build(draw) {
-      const [done, used, kept] = [draw.int(10, 17), draw.int(12, 22), draw.int(2, 4)];
-      const [rest, minutes] = [22 - done, 35 - used - kept];
-      const seconds = (60 * minutes) / rest;
-      const unkept = (60 * (35 - used)) / rest;
-      draw.require([seconds, unkept].every(Number.isInteger) && used >= done);
-      const findMinutes = t`Take away the minutes used and the minutes kept for review.`;
+      const paces = ascending(draw.sample([1, 1.25, 1.5, 2, 2.5], 3));
+      const checkpoints = draw.distinct(3, 4, 12, 2).map((rest, index) => {
+        const left = rest * paces[index];
+        draw.require(Number.isInteger(left) && left <= 24);
+        const [done, used] = [22 - rest, 35 - left];
+        return [
+          t`You finish ${done} questions in ${used} minutes.`,
+          math`\frac{35 - ${used}}{22 - ${done}} = \frac{${left}}{${rest}} = ${paces[index]}`,
+        ];
+      });
+      const findPace = t`Divide the minutes left by the questions left.`;
       return {
-        prompt: t`A module has 22 questions and lasts 35 minutes. You finish ${done} questions in ${used} minutes. You keep ${kept} minutes for review. On average, how many seconds can you spend on each remaining question?`,
-        answer: seconds,
-        wrong: [
-          [unkept, t`That leaves no time for review.`],
-          [60 * minutes, t`That is the time for all ${rest} questions together.`],
-        ],
-        hints: [findMinutes],
-        steps: [
-          [findMinutes, math`35 - ${used} - ${kept} = ${minutes}`],
-          t`That is \(${minutes} \times 60 = ${60 * minutes}\) seconds for \(22 - ${done} = ${rest}\) questions.`,
-          [
-            t`Share the seconds among the questions.`,
-            math`${60 * minutes} \div ${rest} = ${seconds}`,
-          ],
-        ],
+        prompt: t`A module has 22 questions and lasts 35 minutes. Order these cases by the time left for each remaining question, from least to greatest.`,
+        answer: checkpoints.map(([situation]) => situation),
+        hints: [findPace],
+        steps: [findPace, ...checkpoints],
       };
     },
-    check: (seconds, { numbers: [questions, minutes, done, used, kept] }) =>
-      near(used + ((questions - done) * seconds) / 60 + kept, minutes),
+    check(cases, { numbers: [questions, minutes] }) {
+      const progress = cases.map((situation) => read(situation).numbers);
+      return isIncreasing(progress.map(([done, used]) => (minutes - used) / (questions - done)));
+    },
   }),
 
   numericChoice('the-cost-of-rushing', {

@@ -1,7 +1,6 @@
 import {
   ascending,
   equivalent,
-  gridIn,
   holds,
   list,
   matchPairs,
@@ -137,7 +136,7 @@ const ASKED_OF_SOLUTIONS = {
 };
 
 export const templates = [
-  gridIn('a-constant-stays-fixed', {
+  numericChoice('a-constant-stays-fixed', {
     difficulty: 1,
     build(draw) {
       const [k, first, second] = draw.distinct(3, 2, 9);
@@ -147,6 +146,7 @@ export const templates = [
         prompt: t`In \(y = kx + ${b}\), \(k\) is a "${constant}". When \(x\) is ${first}, \(y\) is ${k * first + b}. What is \(y\) when \(x\) is ${second}?`,
         answer,
         wrong: [
+          [k * second, t`That leaves out the last term, \(${b}\).`],
           [k, slip.otherValue('k', 'y')],
           [second ** 2 + b, t`That puts ${second} in place of \(k\) too. ${fixedNumber}`],
         ],

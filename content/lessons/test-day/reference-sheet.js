@@ -140,7 +140,7 @@ const SHEET_OR_MEMORY = [
 ];
 
 export const templates = [
-  gridIn('volume-from-the-sheet', {
+  numericChoice('volume-from-the-sheet', {
     difficulty: 1,
     build(draw) {
       const [radius, height] = [draw.int(3, 6), draw.int(7, 12)];
@@ -150,6 +150,8 @@ export const templates = [
         figure: cylinder(radius, height),
         answer: k,
         wrong: [
+          [4 * k, t`That uses the diameter in place of the radius.`],
+          [k * height, t`That squares the height as well as the radius.`],
           [2 * radius * height, t`That doubles the radius instead of squaring it.`],
           [radius * height ** 2, t`That squares the height instead of the radius.`],
         ],
