@@ -14,7 +14,12 @@ import {
   slip,
   t,
 } from '../../kit/index.js';
-import { areWhole, gatherSteps, openParentheses } from '../shared/linear-equation-steps.js';
+import {
+  areDistinct,
+  areWhole,
+  gatherSteps,
+  openParentheses,
+} from '../shared/linear-equation-steps.js';
 import { tableOfValues } from '../shared/linear-functions.js';
 
 export const needs = ['equivalent-fractions', 'multiplying-fractions', 'multi-step-equations'];
@@ -59,7 +64,7 @@ const paintTable = (rows, highlight) => ({
 });
 const oneBatch = [2, 3, 5];
 const twoBatches = [4, 6, 10];
-const unknown = math`?`;
+const unknown = t`?`;
 
 const crossMultiply = t`Cross multiply: multiply each top by the other bottom.`;
 
@@ -163,6 +168,7 @@ export const templates = [
       const [onMap, scale] = [draw.int(2, 4), draw.int(3, 8)];
       const actual = draw.pick([5, 15, 25, 35]);
       const length = onMap * scale;
+      draw.require(areDistinct(scale, actual, length));
       return {
         prompt: t`On a map, ${onMap} centimeters represent ${actual} kilometers. A road is ${length} centimeters long on the map. What is its actual length, in kilometers?`,
         answer: actual * scale,
@@ -247,7 +253,7 @@ export const templates = [
     story: true,
     build(draw) {
       const [wide, high] = drawRatio(draw, 2, 7);
-      const scale = wide * draw.int(1, 3);
+      const scale = wide * draw.int(2, 4);
       const growth = high * scale;
       draw.require(growth <= 60);
       return {
