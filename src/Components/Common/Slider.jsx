@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -13,6 +13,11 @@ const RAIL = 8;
 // Less than a scroll view waits for, so a sideways drag is the slider's and an upright one scrolls.
 const DRAG_STARTS = [-3, 3];
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** Takes its action from a ref, so that a drag does not redraw it on every frame. */
+const StepKey = memo(function StepKey({ by, nudgeRef, ...props }) {
+  return <IconButton {...props} onPress={() => nudgeRef.current(by)} />;
+});
 
 /**
  * A number from `min` to `max` in steps, set by dragging, tapping, or the keys at its ends.
@@ -30,6 +35,10 @@ export function Slider({ label, value, min, max, step, onChange, style, children
     const next = Number((min + reached * step).toFixed(10)) + 0;
     if (next !== value) onChange(next);
   };
+  const nudgeRef = useRef(null);
+  useEffect(() => {
+    nudgeRef.current = (by) => moveTo(notch + by);
+  });
   const follow = ({ x }) => moveTo(Math.round((((x - THUMB / 2) / travel) * (max - min)) / step));
   const gesture = Gesture.Race(
     Gesture.Pan().runOnJS(true).activeOffsetX(DRAG_STARTS).onStart(follow).onUpdate(follow),
@@ -38,11 +47,12 @@ export function Slider({ label, value, min, max, step, onChange, style, children
 
   return (
     <LeftToRight style={[styles.slider, style]}>
-      <IconButton
+      <StepKey
         icon="remove"
         label={t('figure.decrease', { name: label })}
         disabled={notch <= 0}
-        onPress={() => moveTo(notch - 1)}
+        by={-1}
+        nudgeRef={nudgeRef}
       />
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
@@ -71,11 +81,12 @@ export function Slider({ label, value, min, max, step, onChange, style, children
           </View>
         </View>
       </GestureDetector>
-      <IconButton
+      <StepKey
         icon="add"
         label={t('figure.increase', { name: label })}
         disabled={notch >= lastNotch}
-        onPress={() => moveTo(notch + 1)}
+        by={1}
+        nudgeRef={nudgeRef}
       />
     </LeftToRight>
   );

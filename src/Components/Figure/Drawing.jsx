@@ -8,6 +8,22 @@ import { useSpoken } from '@/Components/Math';
 import { Label } from './Label';
 import { useDrawingTransition } from './useDrawingTransition';
 
+const PAINTED = [
+  'd',
+  'at',
+  'radius',
+  'transform',
+  'stroke',
+  'strokeWidth',
+  'dash',
+  'fill',
+  'opacity',
+];
+
+// A slider lays the whole drawing out again, but moves only a curve or two.
+const paintsAlike = (before, after) =>
+  PAINTED.every((name) => before.shape[name] === after.shape[name]);
+
 const Shape = memo(function Shape({ shape }) {
   const { stroke, strokeWidth, fill, opacity = 1, at } = shape;
   // Unlike `opacity`, these need no offscreen layer.
@@ -23,7 +39,7 @@ const Shape = memo(function Shape({ shape }) {
       {...paint}
     />
   );
-});
+}, paintsAlike);
 
 /**
  * Paints a Drawing as one image. When `step` (any value, such as the figure) changes along with

@@ -49,26 +49,30 @@ function Line({ line, label }) {
 }
 
 const LOOK = ['text', 'size', 'color', 'bold', 'align', 'width', 'height'];
+const PLACE = ['x', 'y', 'opacity', 'backdrop'];
+
+const sameIn = (names) => (before, after) =>
+  names.every((name) => before.label[name] === after.label[name]);
 
 // A label that has only moved, as every number does in a pan, is not set again.
-const Lines = memo(
-  function Lines({ label }) {
-    return label.lines.map((line, index) => <Line key={index} line={line} label={label} />);
-  },
-  (before, after) => LOOK.every((name) => before.label[name] === after.label[name]),
-);
+const Lines = memo(function Lines({ label }) {
+  return label.lines.map((line, index) => <Line key={index} line={line} label={label} />);
+}, sameIn(LOOK));
 
 /** Words are real text, not SVG text, which on Android cannot join the letters of many scripts. */
-export const Label = memo(function Label({ label }) {
-  const { x, y, width, height, opacity, backdrop } = label;
-  const transform = [{ translateX: x }, { translateY: y }];
-  return (
-    <View style={[styles.label, { width, height, opacity, transform }]}>
-      {backdrop && <View style={[styles.backdrop, { backgroundColor: backdrop }]} />}
-      <Lines label={label} />
-    </View>
-  );
-});
+export const Label = memo(
+  function Label({ label }) {
+    const { x, y, width, height, opacity, backdrop } = label;
+    const transform = [{ translateX: x }, { translateY: y }];
+    return (
+      <View style={[styles.label, { width, height, opacity, transform }]}>
+        {backdrop && <View style={[styles.backdrop, { backgroundColor: backdrop }]} />}
+        <Lines label={label} />
+      </View>
+    );
+  },
+  sameIn([...PLACE, ...LOOK]),
+);
 
 const styles = StyleSheet.create({
   label: { position: 'absolute', top: 0, start: 0 },

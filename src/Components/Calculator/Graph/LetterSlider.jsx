@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SLIDER_PARTS, sliderField } from '@/calculator/fields';
@@ -13,6 +13,8 @@ import { NumberFields } from './NumberFields';
 
 const { setTexts, stopEditing } = useCalculatorStore.getState();
 
+const SettingsKey = memo(IconButton);
+
 export const LetterSlider = memo(function LetterSlider({ name, error, ...slider }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
@@ -25,10 +27,10 @@ export const LetterSlider = memo(function LetterSlider({ name, error, ...slider 
       Object.fromEntries(changes.map(([part, to]) => [sliderField(name, part), numberText(to)])),
     );
   };
-  const toggle = () => {
+  const toggle = useCallback(() => {
     stopEditing();
-    setIsOpen(!isOpen);
-  };
+    setIsOpen((wasOpen) => !wasOpen);
+  }, []);
 
   return (
     <>
@@ -36,7 +38,7 @@ export const LetterSlider = memo(function LetterSlider({ name, error, ...slider 
         <Slider label={name} {...slider} onChange={slideTo} style={styles.slider}>
           <AppText variant="label">{`${name} = ${numberText(slider.value)}`}</AppText>
         </Slider>
-        <IconButton
+        <SettingsKey
           icon="options-outline"
           tone={isOpen ? 'picked' : 'plain'}
           label={t('calculator.slider.edit', { name })}

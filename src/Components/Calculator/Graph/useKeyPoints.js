@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react';
 import { keyPointsOf, withoutRepeats } from '@/calculator/keyPoints';
 
 const SETTLE_MS = 150;
-const NONE = [];
 
 let last = {};
 
@@ -21,10 +20,10 @@ export function useKeyPoints(scene, shown) {
   const [found, setFound] = useState({});
   useEffect(() => {
     const timer = setTimeout(
-      () => setFound({ scene, points: keyPointsIn(scene, shown) }),
+      () => setFound({ scene, shown, points: keyPointsIn(scene, shown) }),
       SETTLE_MS,
     );
     return () => clearTimeout(timer);
   }, [scene, shown]);
-  return found.scene === scene ? found.points : NONE;
+  return { points: found.scene === scene ? found.points : [], isSettled: found.shown === shown };
 }

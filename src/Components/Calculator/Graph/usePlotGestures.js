@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
 import { panned, planePoint, zoomed } from '@/calculator/viewport';
@@ -9,7 +9,6 @@ const WHEEL_TO_DOUBLE = 400;
 
 const { moveView, stopEditing } = useCalculatorStore.getState();
 
-/** What each touch does. `follow` hands it the latest plot. */
 function createHandlers() {
   let plot;
   let grabbed = null;
@@ -61,13 +60,9 @@ function createGesture(handlers) {
   return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
 }
 
-/**
- * Pan, pinch, wheel and trace for a plot, `{ size, tracer, trace, onTrace }`.
- * The gesture is built once, since the plot redraws on every frame of a drag.
- */
-export function usePlotGestures(plot) {
+/** Pan, pinch, wheel and trace. Call `follow({ size, tracer, trace, onTrace })` after each redraw. */
+export function usePlotGestures() {
   const [handlers] = useState(createHandlers);
   const [gesture] = useState(() => createGesture(handlers));
-  useEffect(() => handlers.follow(plot));
-  return { gesture, onWheel: handlers.wheel };
+  return { gesture, onWheel: handlers.wheel, follow: handlers.follow };
 }

@@ -103,6 +103,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: space.md,
     paddingVertical: 2,
+    borderTopWidth: 1,
+    borderColor: colors.cream4,
   },
   entry: { flexDirection: 'row', gap: space.xs, paddingHorizontal: space.xs, paddingTop: 3 },
   field: { flex: 1 },
