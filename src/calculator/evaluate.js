@@ -35,10 +35,13 @@ function fractionOf(value, exact) {
   return ratio?.every((term) => Math.abs(term) <= LARGEST_SHOWN_TERM) ? ratio : null;
 }
 
-/** Division by zero gives NaN, so an infinite part can only be a number too large to hold. */
-const overflows = (tree, angle) =>
-  Math.abs(bind(tree, { angle }).value) === Infinity ||
-  tree.args.some((arg) => overflows(arg, angle));
+/** Whether any part is too large or too small for a double. Division by zero gives NaN instead. */
+function isOutOfRange(tree, angle) {
+  const valueOf = (part) => bind(part, { angle }).value;
+  const size = Math.abs(valueOf(tree));
+  const underflows = size === 0 && tree.op === 'pow' && valueOf(tree.args[0]) !== 0;
+  return size === Infinity || underflows || tree.args.some((arg) => isOutOfRange(arg, angle));
+}
 
 /**
  * Like `evaluate`, with the `tree` as it was read and, for a rational number, its `fraction` as
@@ -48,7 +51,7 @@ export function calculate(text, { angle, ans } = {}) {
   return orInputError(() => {
     const tree = readExpression(text, ans);
     const worked = withExactParts(ans ? substitute(tree, { ans: answerTree(ans) }) : tree);
-    if (overflows(worked, angle)) throw new InputError('tooLarge');
+    if (isOutOfRange(worked, angle)) throw new InputError('outOfRange');
 
     const raw = bind(worked, { angle }).value;
     if (Number.isNaN(raw)) return { kind: 'undefined', tree };

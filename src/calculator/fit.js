@@ -65,7 +65,7 @@ function exponential(xs, ys) {
     1,
   );
   const [a, b] = [sign * Math.exp(start), Math.exp(rate)];
-  if (a === 0) return { error: { code: 'tooLarge' } };
+  if (a === 0) return { error: { code: 'outOfRange' } };
   return {
     coefficients: [a, b],
     expression: node('multiply', number(a), node('pow', number(b), X)),
@@ -89,7 +89,7 @@ export function fitPoints(points, kind) {
 
   const { error, coefficients, expression, tex } = solve(xs, ys);
   if (error) return { error };
-  if (!coefficients.every(Number.isFinite)) return { error: { code: 'tooLarge' } };
+  if (!coefficients.every(Number.isFinite)) return { error: { code: 'outOfRange' } };
 
   const row = functionRow(expression);
   const misses = points.map(([x, y]) => y - valueOfRow(row, { values: { x } }));

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import messages from '../i18n/locales/en/calculator.json';
 import { typeset } from '../typeset/typeset.js';

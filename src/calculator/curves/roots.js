@@ -9,13 +9,14 @@ const LARGEST_SLOPE_TREE = 300;
 const SEARCH_EFFORT = 40;
 const FEWEST_STEPS = 8;
 const MANY_BREAKS = 24;
-// An irrational offset keeps the grid from falling in step with a periodic curve.
+// Uneven steps keep the grid from falling in step with a periodic curve.
 const GRID_OFFSET = Math.SQRT1_2;
 const BISECTIONS = 80;
 
 function gridOver([from, to], steps) {
   const step = (to - from) / steps;
-  return Array.from({ length: steps + 6 }, (_, index) => from + (index - 3 + GRID_OFFSET) * step);
+  const offset = (index) => ((index + 1) ** 2 * GRID_OFFSET) % 1;
+  return Array.from({ length: steps + 6 }, (_, index) => from + (index - 3 + offset(index)) * step);
 }
 
 /** The root between two stops of opposite sign, or null when the sign changes by a jump. */
