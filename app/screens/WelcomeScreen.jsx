@@ -22,6 +22,7 @@ export function WelcomeScreen() {
   const [submitted, setSubmitted] = useState(false);
   const [ageRequired, setAgeRequired] = useState(false);
   const { username, code, character } = readUsername(typedName);
+  const { min, max } = USERNAME_LENGTH;
 
   function submit() {
     setSubmitted(true);
@@ -48,11 +49,14 @@ export function WelcomeScreen() {
               <>
                 <TextField
                   label={t('welcome.username.label')}
-                  help={t('welcome.username.help', USERNAME_LENGTH)}
+                  help={t('welcome.username.help', { min, count: max })}
                   error={
                     submitted &&
                     code &&
-                    t(`welcome.username.${code}`, { ...USERNAME_LENGTH, character })
+                    t(`welcome.username.${code}`, {
+                      count: code === 'short' ? min : max,
+                      character,
+                    })
                   }
                   value={typedName}
                   onChangeText={setTypedName}

@@ -22,7 +22,7 @@ export function Problem({ error: { code, symbol, limit }, isUnfinished }) {
         color={color}
         style={styles.text}
       >
-        {t(`calculator.errors.${code}`, { symbol, limit })}
+        {t(`calculator.errors.${code}`, { symbol, count: limit })}
       </AppText>
     </View>
   );

@@ -19,7 +19,7 @@ export const BadgeTile = memo(function BadgeTile({ id, awarded, progress, target
         {t(`badges.${id}.title`)}
       </AppText>
       <AppText variant="caption" color={colors.softInk} centered style={styles.condition}>
-        {t(`badges.${id}.condition`, { target })}
+        {t(`badges.${id}.condition`, { count: target })}
       </AppText>
       {awarded && <Pill icon="checkmark" tone="green" text={t('progress.badges.earned')} />}
       {!awarded && (

@@ -23,7 +23,7 @@ export function LevelCard({ xp, streak }) {
           />
         ) : (
           <AppText variant="support" color={colors.softInk}>
-            {t('progress.noStreak', { questions: ANSWERS_FOR_A_DAY })}
+            {t('progress.noStreak', { count: ANSWERS_FOR_A_DAY })}
           </AppText>
         )}
       </Inset>
