@@ -77,6 +77,9 @@ export function gradeResponse(question, response) {
   return code ? { verdict: 'invalid', code } : grade(question, response);
 }
 
+/** Empty and invalid responses are never graded, and make no attempt. */
+export const isGraded = (verdict) => verdict === 'correct' || verdict === 'wrong';
+
 /** The same question, with the same ids and answer, and its options in a new order. */
 export function reshuffleOptions(question, random) {
   return { ...question, options: questionTypes[question.type].shuffle(question, random) };

@@ -1,4 +1,4 @@
-import { emptyResponse, gradeResponse } from './questionTypes.js';
+import { emptyResponse, gradeResponse, isGraded } from './questionTypes.js';
 import { estimateModuleScore, estimateSectionScore } from './scoreEstimate.js';
 
 export const TIME_FACTORS = [1, 1.5, 2];
@@ -81,7 +81,7 @@ export function respond(session, question, response, now) {
   return withItem(session, question.id, ({ crossedOut }) => ({
     response,
     crossedOut: crossedOut.filter((id) => !response.includes(id)),
-    answeredAt: verdict === 'correct' || verdict === 'wrong' ? now : null,
+    answeredAt: isGraded(verdict) ? now : null,
     correct: verdict === 'correct',
   }));
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { gradeResponse } from '@/rules/questionTypes';
@@ -17,7 +18,7 @@ const CORRECTIONS = {
 };
 
 /** The right answer, why the response differs from it, and the steps. The response may be blank. */
-export function Explanation({ question, response }) {
+export const Explanation = memo(function Explanation({ question, response }) {
   const grade = gradeResponse(question, response);
   const Correction = CORRECTIONS[question.type];
   // Right options show on the question itself; an entry's field is gone by now.
@@ -29,7 +30,7 @@ export function Explanation({ question, response }) {
       <SolutionSteps steps={question.solutionSteps} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   explanation: { gap: space.md },

@@ -28,7 +28,10 @@ function ContinueButton(props) {
       setAwake(true);
       button.current.focus();
     }, DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
+    return () => {
+      clearTimeout(timer);
+      setAwake(false);
+    };
   }, []);
 
   return (
@@ -38,7 +41,7 @@ function ContinueButton(props) {
   );
 }
 
-export function FeedbackPanel({ question, response, reward, extras, notice, onContinue }) {
+export function FeedbackPanel({ question, response, hidden, reward, extras, notice, onContinue }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const [isOpen, setOpen] = useState(true);
@@ -51,6 +54,7 @@ export function FeedbackPanel({ question, response, reward, extras, notice, onCo
   return (
     <View
       testID={`feedback:${verdict}`}
+      aria-hidden={hidden}
       style={[styles.panel, { borderColor: tone.edge, maxHeight: height * MOST_OF_SCREEN }]}
     >
       <View style={[styles.heading, { backgroundColor: tone.face }]}>

@@ -1,11 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { Activity, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ScreenFooter } from '@/Components/Common';
-import { warmProse } from '@/Components/Math';
 import { useCrowdedByCalculator } from '@/hooks/useRoom';
 import { useTranslation } from '@/i18n';
-import { emptyResponse, gradeResponse } from '@/rules/questionTypes';
+import { emptyResponse, gradeResponse, isGraded } from '@/rules/questionTypes';
 import { useCalculatorStore } from '@/stores/useCalculatorStore';
 import { space } from '@/theme';
 import { haptics } from '@/utils/haptics';
@@ -21,23 +20,18 @@ function Practice({ question, checkedResponse, onCheck, onContinue, notice, ...f
   const isChecking = useRef(false);
   const isCrowded = useCrowdedByCalculator();
   const revealed = checkedResponse !== undefined;
+  const response = revealed ? checkedResponse : draft;
+  const { verdict } = gradeResponse(question, response);
 
-  useEffect(() => {
-    const { hints, options, traps = [], solutionSteps } = question;
-    const whyWrongs = [...options, ...traps].map(({ whyWrong }) => whyWrong);
-    warmProse([...solutionSteps, ...whyWrongs, ...hints]);
-  }, [question]);
-
-  function change(response) {
-    setDraft(response);
+  function change(newDraft) {
+    setDraft(newDraft);
     setRefused(false);
   }
 
   async function check() {
     if (isChecking.current) return;
-    const { verdict } = gradeResponse(question, draft);
     haptics[verdict === 'correct' ? 'success' : 'error']();
-    if (verdict === 'empty' || verdict === 'invalid') {
+    if (!isGraded(verdict)) {
       setRefused(true);
       return;
     }
@@ -61,21 +55,25 @@ function Practice({ question, checkedResponse, onCheck, onContinue, notice, ...f
     <>
       <QuestionView
         question={question}
-        response={revealed ? checkedResponse : draft}
+        response={response}
         hints={question.hints.slice(0, revealed ? 0 : hintsShown)}
         revealed={revealed}
         submitted={wasRefused}
         onChange={change}
         onSubmit={check}
       />
-      {revealed && (
-        <FeedbackPanel
-          question={question}
-          response={checkedResponse}
-          notice={notice}
-          onContinue={finish}
-          {...feedbackProps}
-        />
+      {/* Built in idle time once there is an answer, so Check only has to show it. */}
+      {(revealed || isGraded(verdict)) && (
+        <Activity mode={revealed ? 'visible' : 'hidden'}>
+          <FeedbackPanel
+            hidden={!revealed}
+            question={question}
+            response={response}
+            notice={notice}
+            onContinue={finish}
+            {...feedbackProps}
+          />
+        </Activity>
       )}
       {!revealed && !isCrowded && (
         <ScreenFooter>

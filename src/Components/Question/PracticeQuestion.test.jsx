@@ -56,6 +56,8 @@ test.each([
   render(<Host question={sampleQuestions[type]} />);
 
   await answer();
+  expect(screen.queryByText('Correct')).toBeNull();
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   await tap('check');
 
   expect(screen.getByText('Correct')).toBeOnTheScreen();
