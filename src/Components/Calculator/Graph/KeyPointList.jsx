@@ -14,7 +14,7 @@ const MOST_LISTED = 20;
 export function KeyPointList({ scene, size, onTrace }) {
   const { t } = useTranslation();
   const shown = useShownWindow(size);
-  const points = useKeyPoints(scene, shown);
+  const { points } = useKeyPoints(scene, shown);
 
   return (
     <>
