@@ -1,13 +1,11 @@
-import { strToU8, zipSync } from 'fflate';
-
-import { PACK_FORMAT, SOURCE_LANGUAGE, entryNames, sectionNames } from '../../src/course/format.js';
+import { SOURCE_LANGUAGE, entryNames, sectionNames } from '../../src/course/format.js';
 import { openPack } from '../../src/course/openPack.js';
 import { toProse } from '../kit/prose.js';
 import { skills, unitIds } from '../outline.js';
-import { encode, mapValues, sha256 } from './encode.js';
-
-// Zip dates are local time, so a local date gives the same bytes in every time zone.
-const FIXED_DATE = new Date(2020, 0, 1);
+import { encode } from './encode.js';
+import { glossaryEntries, termsOf } from './glossary.js';
+import { manifestOf, zipSections } from './sections.js';
+import { packTranslator } from './translatedPack.js';
 
 function catalogueOf(lessons) {
   const isWritten = (id) => lessons.some((lesson) => lesson.id === id);
@@ -55,7 +53,7 @@ function workedStep({ caption, math, figure, calculator }) {
   return { caption: toProse(caption), math: tex, figure, calculator };
 }
 
-function lessonSection(lesson, { language, translations }) {
+function lessonSection(lesson) {
   const { id, unitId, skillId, needs, story, review, templates } = lesson;
   const worked = lesson.worked.steps.map(workedStep);
   const templateIds = templates.map((template) => template.id);
@@ -70,42 +68,38 @@ function lessonSection(lesson, { language, translations }) {
   for (const template of templates) {
     entries[entryNames.variants(template.id)] = encode(questionsOf(template), english);
   }
-  entries[entryNames.strings(language)] = mapValues(english, (text) => translations.get(text));
-  entries[entryNames.strings(SOURCE_LANGUAGE)] = english;
+  entries[entryNames.terms] = Object.fromEntries(
+    templates.flatMap(questionsOf).map((question) => [question.id, termsOf(question)]),
+  );
+  entries[entryNames.strings] = english;
   return entries;
 }
 
-/**
- * A pack's sections as plain data. `translations` maps a message's English to its translation, and
- * `onlyIds` leaves the other lessons in the catalogue alone.
- */
-export function packSections(
-  lessons,
-  { language = SOURCE_LANGUAGE, translations = new Map(), onlyIds } = {},
-) {
+function glossarySection() {
+  const english = {};
+  return { [entryNames.glossary]: encode(glossaryEntries, english), [entryNames.strings]: english };
+}
+
+/** The English pack's sections as plain data. `onlyIds` leaves other lessons in the catalogue alone. */
+export function packSections(lessons, { onlyIds } = {}) {
   const held = lessons.filter(({ id }) => onlyIds?.includes(id) ?? true);
-  const course = {
-    [entryNames.catalogue]: catalogueOf(lessons),
-    [entryNames.templates]: held.flatMap((lesson) => lesson.templates.map(summaryOf)),
+  const templates = held.flatMap((lesson) => lesson.templates.map(summaryOf));
+  const course = { [entryNames.catalogue]: catalogueOf(lessons) };
+  const sections = {
+    [sectionNames.course]: course,
+    [sectionNames.templates]: { [entryNames.templates]: templates },
+    [sectionNames.glossary]: glossarySection(),
   };
-  const sections = { [sectionNames.course]: course };
-  for (const lesson of held) {
-    sections[sectionNames.lesson(lesson.id)] = lessonSection(lesson, { language, translations });
-  }
-  const version = sha256(JSON.stringify([PACK_FORMAT, language, sections])).slice(0, 12);
-  course[entryNames.manifest] = { format: PACK_FORMAT, language, version };
-  return { sections, version };
+  for (const lesson of held) sections[sectionNames.lesson(lesson.id)] = lessonSection(lesson);
+
+  const manifest = manifestOf(SOURCE_LANGUAGE, sections);
+  course[entryNames.manifest] = manifest;
+  return { sections, version: manifest.version };
 }
 
-export function zipSections(sections) {
-  const zipSection = (entries) =>
-    zipSync(
-      mapValues(entries, (data) => strToU8(JSON.stringify(data))),
-      { mtime: FIXED_DATE },
-    );
-  return zipSync(mapValues(sections, zipSection), { level: 0, mtime: FIXED_DATE });
+/** The lessons as the app would read them from a pack, but with no break points marked. */
+export function courseOf(lessons, { language = SOURCE_LANGUAGE, translations } = {}) {
+  const english = zipSections(packSections(lessons).sections);
+  if (language === SOURCE_LANGUAGE) return openPack(english);
+  return openPack(packTranslator(english)(language, translations).bytes);
 }
-
-/** The lessons as the app would read them from a pack. */
-export const courseOf = (lessons, options) =>
-  openPack(zipSections(packSections(lessons, options).sections));

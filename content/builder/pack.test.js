@@ -14,8 +14,9 @@ import { gridIn, math, money, slip, t } from '../kit/index.js';
 import * as source from '../lessons/algebra/signed-numbers.js';
 import { compareAnswers } from './compare.js';
 import { draftLesson, findLessons, loadLessons } from './lessons.js';
-import { courseOf, packSections, zipSections } from './pack.js';
+import { courseOf, packSections } from './pack.js';
 import { readableCourse } from './readable.js';
+import { zipSections } from './sections.js';
 
 const IDS = ['signed-numbers', 'slope'];
 const lessons = await loadLessons(IDS);

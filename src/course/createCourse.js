@@ -10,15 +10,17 @@ import {
 import { remembered } from './remembered.js';
 import { resolve } from './resolve.js';
 
-function lessonsIn(language, { hasLesson, read }) {
+function lessonsIn(language, { has, hasLesson, read }) {
   const readOf = (lessonId, entry) => read(sectionNames.lesson(lessonId), entry);
 
-  const stringsOf = remembered((lessonId) => {
-    const fallbackFirst = [...new Set([SOURCE_LANGUAGE, language])];
-    const tables = fallbackFirst.map((tag) => readOf(lessonId, entryNames.strings(tag)));
-    return Object.assign({}, ...tables);
+  const stringsOf = remembered((section) => {
+    const english = read(section, entryNames.strings);
+    const translated = sectionNames.translated(section);
+    if (language === SOURCE_LANGUAGE || !has(translated)) return english;
+    return { ...english, ...read(translated, entryNames.strings) };
   });
-  const resolvedIn = (lessonId, data) => resolve(data, { strings: stringsOf(lessonId), language });
+  const resolved = (section, data) => resolve(data, { strings: stringsOf(section), language });
+  const resolvedIn = (lessonId, data) => resolved(sectionNames.lesson(lessonId), data);
 
   const lesson = remembered((id) =>
     hasLesson(id) ? resolvedIn(id, readOf(id, entryNames.lesson)) : undefined,
@@ -39,7 +41,18 @@ function lessonsIn(language, { hasLesson, read }) {
     packedVariants(templateId).map(({ id }) => question(id)),
   );
 
-  return { lesson, variants, question };
+  const glossary = remembered(() =>
+    resolved(sectionNames.glossary, read(sectionNames.glossary, entryNames.glossary)),
+  );
+  const termsByQuestion = remembered((lessonId) =>
+    hasLesson(lessonId) ? readOf(lessonId, entryNames.terms) : {},
+  );
+  const glossaryFor = remembered((questionId) => {
+    const terms = termsByQuestion(lessonIdOf(questionId))[questionId] ?? [];
+    return terms.map((term) => glossary().find((entry) => entry.term === term));
+  });
+
+  return { lesson, variants, question, glossaryFor };
 }
 
 /** The course over `has(section)` and `read(section, entry)`. Entries are read on first use. */
@@ -49,13 +62,13 @@ export function createCourse({ has, read }) {
   if (manifest?.format !== PACK_FORMAT) throw new PackError('damaged');
 
   const hasLesson = (id) => has(sectionNames.lesson(id));
-  const inLanguage = remembered((language) => lessonsIn(language, { hasLesson, read }));
+  const inLanguage = remembered((language) => lessonsIn(language, { has, hasLesson, read }));
 
   return {
     version: manifest.version,
     language: manifest.language,
     catalogue: read(sectionNames.course, entryNames.catalogue),
-    templates: remembered(() => read(sectionNames.course, entryNames.templates)),
+    templates: remembered(() => read(sectionNames.templates, entryNames.templates)),
     hasLesson,
     ...inLanguage(manifest.language),
     english: inLanguage(SOURCE_LANGUAGE),

@@ -2,17 +2,23 @@
  * A pack is a zip of sections, and each section is a small zip of JSON entries. So reading a lesson
  * walks that lesson's own directory, however many lessons the pack holds.
  *
- *   course.zip        manifest.json, catalogue.json, templates.json
- *   lessons/<id>.zip  lesson.json, templates/<name>.json, strings/en.json, strings/<language>.json
+ *   course.zip            manifest.json, catalogue.json
+ *   templates.zip         templates.json
+ *   glossary.zip          glossary.json, strings.json
+ *   lessons/<id>.zip      lesson.json, templates/<name>.json, terms.json, strings.json
+ *   translated/<section>  strings.json
  *
- * Only the manifest and the string tables differ between languages.
+ * A section's own strings are English. Only the manifest and translated/ differ between languages.
  */
 export const PACK_FORMAT = 1;
 export const SOURCE_LANGUAGE = 'en';
 
 export const sectionNames = {
   course: 'course.zip',
+  templates: 'templates.zip',
+  glossary: 'glossary.zip',
   lesson: (lessonId) => `lessons/${lessonId}.zip`,
+  translated: (section) => `translated/${section}`,
 };
 
 export const entryNames = {
@@ -21,7 +27,9 @@ export const entryNames = {
   templates: 'templates.json',
   lesson: 'lesson.json',
   variants: (templateId) => `templates/${templateId.split('/')[1]}.json`,
-  strings: (language) => `strings/${language}.json`,
+  terms: 'terms.json',
+  glossary: 'glossary.json',
+  strings: 'strings.json',
 };
 
 /** A question id is `<lessonId>/<template name>#<hash>`. */
