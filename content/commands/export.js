@@ -1,4 +1,4 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
@@ -6,20 +6,32 @@ import { z } from 'zod';
 import { SOURCE_LANGUAGE } from '../../src/course/format.js';
 import { loadLessons } from '../builder/lessons.js';
 import { courseOf } from '../builder/pack.js';
-import { readableCourse } from '../builder/readable.js';
+import { readableCourse, sampleWordProblems } from '../builder/readable.js';
+import { readTranslations, startedLanguages } from '../translating/poFiles.js';
 
 const USAGE =
-  'npm run course:export -- --language en --out FILE [--blind] [--lessons a,b] [--variants N]';
+  'npm run course:export -- --language en --out FILE [--blind] [--lessons a,b] [--variants N] ' +
+  '[--sample N] [--seed TEXT]';
 
+const count = z.coerce.number().int().positive().optional();
 const text = { type: 'string' };
 const { values } = parseArgs({
-  options: { language: text, out: text, lessons: text, variants: text, blind: { type: 'boolean' } },
+  options: {
+    language: text,
+    out: text,
+    lessons: text,
+    variants: text,
+    sample: text,
+    seed: text,
+    blind: { type: 'boolean' },
+  },
 });
 const { data: options, error } = z
   .looseObject({
-    language: z.enum([SOURCE_LANGUAGE]).default(SOURCE_LANGUAGE),
+    language: z.enum([SOURCE_LANGUAGE, ...startedLanguages()]).default(SOURCE_LANGUAGE),
     out: z.string(),
-    variants: z.coerce.number().int().positive().optional(),
+    variants: count,
+    sample: count,
   })
   .safeParse(values);
 if (error) {
@@ -27,20 +39,30 @@ if (error) {
   process.exit(1);
 }
 
-const { language, out, blind, variants = Infinity } = options;
+const { language, out, blind, sample, seed = language, variants = Infinity } = options;
 const lessons = await loadLessons(options.lessons?.split(','));
 const conceptual = lessons
   .flatMap((lesson) => lesson.templates)
   .filter((template) => template.conceptual);
-const titlesFile = new URL(`../../src/i18n/locales/${language}/course.json`, import.meta.url);
+const course = courseOf(lessons, { language, translations: readTranslations(language) });
+const sampledIds = sample && sampleWordProblems(course, sample, seed);
 
-const readable = readableCourse(courseOf(lessons, { language }), {
-  blind,
-  titles: JSON.parse(readFileSync(titlesFile, 'utf8')).lessons,
+function variantsOf(templateId) {
+  if (sampledIds) return sampledIds.includes(templateId) ? 1 : 0;
   // No check proves a conceptual template, so every variant of one must be read.
-  variantsOf: (templateId) =>
-    conceptual.some(({ id }) => id === templateId) ? Infinity : variants,
-});
+  return conceptual.some(({ id }) => id === templateId) ? Infinity : variants;
+}
+
+function interfaceStrings(path) {
+  const file = new URL(`../../src/i18n/locales/${path}.json`, import.meta.url);
+  return existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : {};
+}
+
+const titles = {
+  ...interfaceStrings(`${SOURCE_LANGUAGE}/course`).lessons,
+  ...interfaceStrings(language).course?.lessons,
+};
+const readable = readableCourse(course, { blind, titles, variantsOf, seed: sample && seed });
 
 // One record a line: short enough to read through, and easy to search.
 const linesOf = (records) => records.map((record) => JSON.stringify(record)).join(',\n');
