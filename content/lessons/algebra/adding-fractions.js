@@ -69,7 +69,7 @@ export const worked = {
       figure: storageLine(2, [videos(over(1, 2)), apps(over(1, 3))]),
     },
     {
-      caption: t`Count by each bottom number: 2, 4, 6 and 3, 6. Both reach 6, so cut the line into 6 parts. A shared bottom number is called a common denominator.`,
+      caption: t`Count by each bottom number. Twos go 2, 4, 6. Threes go 3, 6. Both reach 6, so cut the line into 6 parts. A shared bottom number is called a common denominator.`,
       figure: storageLine(6, [videos(over(1, 2)), apps(over(1, 3))]),
     },
     {
@@ -271,10 +271,7 @@ export const templates = [
         answer: frac(common - used, common),
         wrong: [
           [frac(used, common), t`That is the part already read. Subtract it from the whole book.`],
-          [
-            frac(1).sub(straightAcross),
-            t`That adds the bottoms when it adds the two days. ${bottomIsSize}`,
-          ],
+          [frac(1).sub(straightAcross), addsBottoms],
           [
             frac(1).sub(first.value),
             t`That is what was left after Saturday. Subtract Sunday's part too.`,

@@ -86,7 +86,7 @@ export const worked = {
       }),
     },
     {
-      caption: t`Does the order of the two numbers matter? Swap them and see where you end up.`,
+      caption: t`Does the order of the two numbers matter? Swap them: use the sliders to reach \((-40, 60)\).`,
       figure: festivalMap({
         points: [
           { at: ['a', 'b'], coordinates: true, color: 'rust' },
@@ -182,16 +182,15 @@ export const templates = [
       const [right, swapped, wrongX, wrongY] = names.map((name) =>
         t`Point \(${name}\)`.means(name),
       );
-      const [p, q, r, s] = names.toSorted().map((name) => point(...places[names.indexOf(name)]));
+      const [p, q, r, s] = names.toSorted().map((name) => {
+        const [onX, onY] = places[names.indexOf(name)];
+        return t`\(${name}\) is in line with ${onY} on the \(y\)-axis and with ${onX} on the \(x\)-axis.`;
+      });
       return {
         prompt: t`Which point has the coordinates ${point(x, y)}?`,
-        figure: plane(
-          t`Four points: \(P\) at ${p}, \(Q\) at ${q}, \(R\) at ${r} and \(S\) at ${s}.`,
-          1,
-          {
-            points: places.map((at, index) => ({ at, label: math`${names[index]}` })),
-          },
-        ),
+        figure: plane(t`${p} ${q} ${r} ${s}`, 1, {
+          points: places.map((at, index) => ({ at, label: math`${names[index]}` })),
+        }),
         answer: right,
         wrong: [
           [swapped, swaps],

@@ -203,7 +203,7 @@ export const templates = [
       const count = 10 * tenths + spaces;
       const [low, high] = [tenths / 10, (tenths + 1) / 10];
       return {
-        prompt: t`Which fraction is equal to the number at the dot?`,
+        prompt: t`Which of these is equal to the number at the dot?`,
         figure: {
           kind: 'numberLine',
           description: t`A number line from ${low} to ${high}, cut into 10 equal parts. A dot is at the end of part ${spaces}.`,

@@ -61,7 +61,7 @@ export const worked = {
     },
     {
       math: math`= \changed{5x + 15} - (x - 4)`,
-      caption: t`You pay for 5 shirts and also for 5 logos. So multiply both \(x\) and 3 by 5, one in each part of the box. This is called distributing.`,
+      caption: t`You pay for 5 shirts and also for 5 logos. So multiply both \(x\) and 3 by 5, one in each part of the box. This is called distributing, or opening the parentheses.`,
       figure: boxes(5, [math`x`, 3], [newest(math`5x`), newest(15)]),
     },
     {

@@ -10,7 +10,6 @@ import {
   move,
   near,
   numericChoice,
-  round,
   slip,
   solve,
   sum,
@@ -226,43 +225,50 @@ export const templates = [
     check: (x, { numbers: [less, a, c, d] }) => near(a * x - less, c * (x + d)),
   }),
 
-  mcq('out-and-back', {
+  gridIn('out-and-back', {
     difficulty: 3,
     story: true,
     build(draw) {
-      const [slow, fast] = [draw.int(10, 16), draw.int(18, 28)];
-      const [minutes, hours] = [draw.pick([15, 30, 45]), draw.int(3, 5)];
-      const [rest, riding] = [minutes / 60, hours - minutes / 60];
-      const equationOf = (up, down, time) => math`${up}x = ${down}(${time} - x)`;
+      const [slow, up] = [draw.int(8, 16, 2), draw.int(5, 12) / 4];
+      const [down, oneWay] = [draw.int(3, 7) / 4, slow * up];
+      const [fast, riding] = [oneWay / down, up + down];
+      const hours = Math.ceil(riding);
+      const rest = hours - riding;
+      const minutes = 60 * rest;
+      draw.require(areWhole(fast, oneWay) && fast >= slow + 6 && fast <= 32 && rest > 0);
       const sameDistance = t`Distance is speed times time. Both rides cover the same distance.`;
       return {
-        prompt: t`A cyclist rides uphill for \(x\) hours at ${slow} kilometers per hour, rests for ${minutes} minutes, and returns by the same road at ${fast} kilometers per hour. The trip takes ${hours} hours, including the rest. ${ask.equationForStory}`,
-        answer: equationOf(slow, fast, riding),
+        prompt: t`A cyclist rides uphill at ${slow} kilometers per hour, stops for ${minutes} minutes, and returns by the same road at ${fast} kilometers per hour. The trip takes ${hours} hours, including the stop. How many kilometers does the cyclist ride in all?`,
+        answer: 2 * oneWay,
         wrong: [
-          [equationOf(fast, slow, riding), t`That pairs each speed with the wrong time.`],
-          [equationOf(slow, fast, hours), t`That counts the rest as riding time.`],
+          [oneWay, t`That is only the ride up. The ride back is just as far.`],
           [
-            equationOf(slow, fast, round(hours - minutes / 100, 2)),
-            t`That treats ${minutes} minutes as ${minutes / 100} hours. An hour has 60 minutes.`,
+            ((slow + fast) / 2) * riding,
+            t`That gives each ride half of the time. The slower ride takes longer.`,
           ],
-          [
-            math`${slow}x + ${fast}(${riding} - x) = ${hours}`,
-            t`That sets a distance equal to a time.`,
-          ],
+          [frac(2 * slow * fast * hours, slow + fast), t`That counts the stop as riding time.`],
         ],
         hints: [
           sameDistance,
-          t`Take the rest and the ride up away from ${hours} hours. What is left for the ride back?`,
+          t`Say the ride up takes \(x\) hours. After that ride and the stop, how much time is left for the ride back?`,
         ],
         steps: [
-          t`The rest lasts \(${minutes} \div 60 = ${rest}\) hours. That leaves \(${hours} - ${rest} = ${riding}\) hours of riding.`,
-          t`The ride up takes \(x\) hours, so the ride back takes \(${riding} - x\).`,
-          [sameDistance, equationOf(slow, fast, riding)],
+          t`The stop lasts \(${minutes} \div 60 = ${rest}\) hours. That leaves \(${hours} - ${rest} = ${riding}\) hours of riding.`,
+          t`If the ride up takes \(x\) hours, the ride back takes \(${riding} - x\).`,
+          [sameDistance, math`${slow}x = ${fast}(${riding} - x)`],
+          [move.distribute(fast), math`${slow}x = ${fast * riding} - ${fast}x`],
+          [move.add(math`${fast}x`), math`${slow + fast}x = ${fast * riding}`],
+          [move.divide(slow + fast), math`x = ${up}`],
+          [
+            t`The ride up is \(${slow} \times ${up} = ${oneWay}\) kilometers, and so is the ride back.`,
+            math`2 \times ${oneWay} = ${2 * oneWay}`,
+          ],
         ],
+        where: { x: up },
       };
     },
-    check: (option, { numbers: [slow, minutes, fast, hours] }) =>
-      solve(option).some((up) => near(up + minutes / 60 + (slow * up) / fast, hours)),
+    check: (total, { numbers: [slow, minutes, fast, hours] }) =>
+      near(total / 2 / slow + minutes / 60 + total / 2 / fast, hours),
   }),
 
   gridIn('same-total-two-ways', {

@@ -198,7 +198,7 @@ export const templates = [
     story: true,
     build(draw) {
       const [won, played] = draw.pick([
-        [6, 12],
+        [6, 14],
         [4, 12],
         [10, 15],
         [4, 16],
@@ -284,7 +284,10 @@ export const templates = [
         wrong: [
           [bottom * factor, t`That is the denominator. The numerator is the top number.`],
           [factor, onlyTheFactor(top)],
-          [top + gap, addsToBoth(gap)],
+          [
+            top + gap,
+            t`That adds ${gap} to the top. It is the gap between the new top and the new bottom.`,
+          ],
           [
             top * gap,
             t`That multiplies the top and the bottom by ${gap}, which puts them ${gap * smallGap} apart.`,

@@ -49,7 +49,7 @@ export const worked = {
   steps: [
     {
       math: untrue`3x + 2 = 3x + 8`,
-      caption: t`After \(x\) seconds, you are at \(3x + 2\) and your friend is at \(3x + 8\). Side by side means equal.`,
+      caption: t`After \(x\) seconds, you are at \(3x + 2\) meters and your friend is at \(3x + 8\). Side by side means equal.`,
     },
     {
       math: untrue`\changed{2} = \changed{8}`,
@@ -60,7 +60,7 @@ export const worked = {
       figure: trackGraph({ equation: 'y=3x+2', label: t`You` }),
     },
     {
-      caption: t`Your speed is the number that multiplies \(x\), called its coefficient. Try changing it.`,
+      caption: t`Your speed is the number that multiplies \(x\), called its coefficient. Find the speed that catches your friend at 3 seconds.`,
       figure: trackGraph('y=mx+2', {
         points: [[3, 17]],
         sliders: [{ name: 'm', range: [1, 7], start: 3, label: t`Speed` }],
@@ -72,7 +72,7 @@ export const worked = {
       }),
     },
     {
-      caption: t`Go back to equal speeds, and change where you start.`,
+      caption: t`Go back to equal speeds. Find the start that keeps you side by side.`,
       figure: trackGraph('y=3x+b', {
         sliders: [{ name: 'b', range: [0, 12], start: 2, label: t`Start` }],
         goal: {
@@ -144,6 +144,7 @@ export const templates = [
       const [b, other] = draw.distinct(2, 2, 12);
       const a = first + second;
       const [c, d] = [kind === 'one' ? a - draw.int(2, 3) : a, kind === 'none' ? other : b];
+      const verdict = kind === 'one' ? t`${rule.one} ${thatOneIsZero}` : rule[kind];
       return {
         prompt: [math`${first}x + ${b} + ${second}x = ${c}x + ${d}`, ask.howManySolutions],
         answer: count[kind],
@@ -151,7 +152,7 @@ export const templates = [
           .filter((name) => name !== kind)
           .map((name) => [
             count[name],
-            t`The two sides are \(${a}x + ${b}\) and \(${c}x + ${d}\). ${rule[kind]}`,
+            t`The two sides are \(${a}x + ${b}\) and \(${c}x + ${d}\). ${verdict}`,
           ]),
         hints: [t`${move.combine} ${compareSides}`],
         steps: [

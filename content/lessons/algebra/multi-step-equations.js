@@ -55,7 +55,7 @@ export const worked = {
   steps: [
     {
       math: math`2x + 10 = \frac{x}{2} + 40`,
-      caption: t`Call the minutes \(x\). Your phone is on the left, and your friend's is on the right.`,
+      caption: t`Call the minutes \(x\). The left side is your charge, and the right side is your friend's.`,
     },
     {
       math: [
@@ -234,6 +234,10 @@ export const templates = [
           [gap / (drain - fill), keepsSign(math`${fill}x`)],
           [(high + low) / (fill + drain), keepsSign(low)],
           [gap / drain, t`That forgets that the second tank is filling.`],
+          [
+            low / (fill + drain),
+            t`That uses the second tank's ${low} liters instead of the gap between the tanks.`,
+          ],
         ],
         hints: [
           t`After \(x\) minutes, the first tank holds \(${high} - ${drain}x\) liters. What does the second hold?`,
@@ -291,7 +295,7 @@ export const templates = [
     check: (x, { equations, numbers: [less] }) => holds(equations, { x, k: (x + less) / 2 }),
   }),
 
-  numericChoice('fraction-of-what-is-left', {
+  gridIn('fraction-of-what-is-left', {
     difficulty: 3,
     story: true,
     build(draw) {

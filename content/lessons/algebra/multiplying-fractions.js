@@ -275,7 +275,7 @@ export const templates = [
     check: (pieces, { numbers: [length, piece] }) => near(pieces * piece, length),
   }),
 
-  numericChoice('back-from-what-is-left', {
+  gridIn('back-from-what-is-left', {
     difficulty: 3,
     story: true,
     build(draw) {
@@ -288,20 +288,20 @@ export const templates = [
       const amounts = [left, bothOfWhole, afterShoes.mul(pay), afterFood.mul(pay)];
       draw.require(amounts.every((amount) => amount > 0 && Number.isInteger(Number(amount))));
       return {
-        prompt: t`A student spends ${shoes} of a paycheck on shoes, and then ${food} of the remaining money on food. The student has ${money(left)} left. How much was the paycheck?`,
-        answer: money(pay),
+        prompt: t`A student spends ${shoes} of a paycheck on shoes, and then ${food} of the remaining money on food. The student has ${money(left)} left. How much was the paycheck, in dollars?`,
+        answer: pay,
         wrong: [
           [
-            money(bothOfWhole),
+            bothOfWhole,
             t`That takes ${food} of the whole paycheck for food. It is ${food} of what remained.`,
           ],
           [
-            money(afterShoes.mul(pay)),
+            afterShoes.mul(pay),
             t`That is the money just after buying the shoes. Go back one more step.`,
           ],
-          [money(afterFood.mul(pay)), t`That undoes the shoes but leaves out the food.`],
+          [afterFood.mul(pay), t`That undoes the shoes but leaves out the food.`],
           [
-            money(pay - left),
+            pay - left,
             t`That is the money spent. The paycheck also includes the ${money(left)} left.`,
           ],
         ],

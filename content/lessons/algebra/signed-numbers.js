@@ -76,7 +76,7 @@ export const worked = {
     },
     {
       math: math`= -10 \changed{+ 6}`,
-      caption: t`Losing a penalty gives you points back. That is why a negative times a negative is positive, and why subtracting a negative is the same as adding.`,
+      caption: t`Losing 3 penalties gives you 6 points back. That is why a negative times a negative is positive, and why subtracting a negative is the same as adding.`,
     },
     {
       math: math`-10 + 6 = \changed{-4}`,
@@ -167,7 +167,7 @@ export const templates = [
       const calculation = (first, second) => math`${first} + ${paren(second)}`;
       draw.require(end !== -start && end !== -2 * start);
       return {
-        prompt: t`Which sum does the arrow show?`,
+        prompt: t`Which addition does the arrow show?`,
         figure: {
           kind: 'numberLine',
           description: t`A number line with an arrow from ${start} to ${end}.`,

@@ -76,11 +76,10 @@ export const review = {
 };
 
 const keepWhole = (chunk) => t`Treat \(${chunk}\) as one chunk, and get it alone.`;
-const compare = (first, second) =>
-  t`Compare \(${first}\) with \(${second}\). What was it multiplied by?`;
+const compare = (first, second) => t`What do you multiply \(${first}\) by to get \(${second}\)?`;
 const asChunks = (expression) => t`Write \(${expression}\) using the chunk.`;
 const scalesOneTerm = (skipped) =>
-  t`That scales the \(x\) term but not the \(${skipped}\). Every term must be scaled.`;
+  t`That multiplies the \(x\) term but not the \(${skipped}\). Every term must be multiplied.`;
 
 export const templates = [
   numericChoice('stop-at-the-chunk', {
@@ -201,7 +200,11 @@ export const templates = [
         wrong: [
           [value, slip.otherValue(chunk, asked)],
           [value - b, slip.otherValue(math`${a}x`, asked)],
-          [value - scale * b + b + extra, scalesOneTerm(scale * b)],
+          [
+            value - scale * b + b + extra,
+            t`That divides by \(${scale}\) but skips the \(${scale * b}\). Every term must be divided.`,
+          ],
+          [scale * value + extra, t`That divides only the left side by \(${scale}\).`],
           [frac(value - b, a), slip.otherValue('x', asked)],
         ],
         hints: [t`What can you divide both sides by to turn \(${scale * a}x\) into \(${a}x\)?`],
@@ -232,7 +235,7 @@ export const templates = [
       return {
         prompt: [
           math`\frac{${doubled}}{${p}} = \frac{${reversed}}{${q}} + ${c}`,
-          ask.valueOf(asked),
+          t`For the solution to the given equation, what is the value of \(${asked}\)?`,
         ],
         answer: -scale * value,
         wrong: [

@@ -140,7 +140,7 @@ export const templates = [
       const [a, divisor] = draw.distinct(2, 2, 7);
       const [x, b] = [draw.int(4, 12), draw.signed(2, 7)];
       const c = (a * x + b) / divisor;
-      draw.require(areWhole(c));
+      draw.require(areWhole(c) && ![a, divisor].includes(Math.abs(b)));
       return {
         prompt: ask.orderToSolve(math`\frac{${a}x + ${b}}{${divisor}} = ${c}`),
         answer: [
@@ -238,7 +238,10 @@ export const templates = [
           [k, slip.otherValue('k', 'x')],
           [x - gap, t`That is the student's result.`],
           [quotient - gap / a, t`That uses \(${gap}\) as \(k\). It is only the size of the error.`],
-          [quotient + gap, t`That adds \(${gap}\) before the student has subtracted \(k\).`],
+          [
+            quotient + gap,
+            t`That adds \(${gap}\) to \(${quotient}\). The student's result is \(${quotient} - k\).`,
+          ],
         ],
         hints: [
           t`A constant is a fixed number. Write the student's result and the correct solution using \(k\).`,
@@ -251,7 +254,7 @@ export const templates = [
             math`x = ${quotient} - \frac{k}{${a}}`,
           ],
           [
-            t`The student took away all of \(k\) instead, which was \(${gap}\) too much.`,
+            t`The student got \(${quotient} - k\) instead. That takes away \(${gap}\) too much.`,
             math`k - \frac{k}{${a}} = ${gap}`,
           ],
           [t`${move.multiply(a)} ${move.combine}`, math`${a - 1}k = ${a * gap}`],

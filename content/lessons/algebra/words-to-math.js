@@ -241,10 +241,10 @@ export const templates = [
             factor * (chess - fewer),
             t`That makes the art club smaller than the chess club. It is the chess club that has fewer.`,
           ],
-          [art, t`That is the art club. The dance club has ${factor} times as many.`],
+          [art, t`That is the size of the art club. The dance club has ${factor} times as many.`],
           [
             factor * chess,
-            t`That multiplies the chess club. The dance club is compared with the art club.`,
+            t`That multiplies the size of the chess club. The dance club is compared with the art club.`,
           ],
         ],
         hints: [
@@ -256,7 +256,7 @@ export const templates = [
             math`${chess} + ${fewer} = ${art}`,
           ],
           [
-            t`Multiply by ${factor} to get the dance club.`,
+            t`Multiply by ${factor} to get the size of the dance club.`,
             math`${factor} \times ${art} = ${factor * art}`,
           ],
         ],
