@@ -353,34 +353,40 @@ export const templates = [
     difficulty: 3,
     build(draw) {
       const [slope, b, shift] = [draw.signed(2, 5), draw.signed(1, 9), draw.signed(2, 3)];
-      const [scale, extra, input] = [draw.int(2, 4), draw.signed(2, 9), draw.signed(1, 6)];
-      const first = input - Math.abs(shift) * draw.int(0, 3);
-      const inputs = range(0, 3).map((index) => first + index * Math.abs(shift));
+      const [scale, extra, first] = [draw.int(2, 4), draw.signed(2, 9), draw.int(1, 3)];
+      const input = draw.signed(9, 15);
+      const rows = range(0, 2)
+        .map((index) => first + 2 * index)
+        .map((x) => [x, slope * x + b]);
       const [output, k] = [slope * input + b, input - shift];
       const [goal, chunk] = [scale * output + extra, math`f(k + ${shift})`];
       return {
         prompt: t`${tableShows} ${state.functionRule('g', math`g(x) = ${scale}f(x + ${shift}) + ${extra}`)} ${ask.ifThenValueOf(math`g(k) = ${goal}`, 'k')}`,
-        figure: tableOfValues(
-          'f(x)',
-          inputs.map((x) => [x, slope * x + b]),
-        ),
+        figure: tableOfValues('f(x)', rows),
         answer: k,
         wrong: [
           [input, slip.otherValue(math`k + ${shift}`, 'k')],
           [input + shift, repeatsAdding(shift)],
           [output, slip.otherValue(chunk, 'k')],
         ],
-        hints: [t`Treat \(${chunk}\) as one chunk, and get it alone.`, isOutput(output)],
+        hints: [
+          t`Treat \(${chunk}\) as one chunk, and get it alone.`,
+          t`The table does not show the output that you need. Use the table to find a rule for \(f\).`,
+        ],
         steps: [
           [t`Set the rule equal to the output.`, math`${scale}${chunk} + ${extra} = ${goal}`],
           ...undoSteps([scale, extra], goal, chunk),
+          t`In the table, the output changes by \(${2 * slope}\) when \(x\) goes up by 2. So it changes by \(${slope}\) when \(x\) goes up by 1.`,
           [
-            t`In the table, the output \(${output}\) comes from the input \(${input}\).`,
-            math`k + ${shift} = ${input}`,
+            t`The rule starts with \(${slope}x\). The first row shows what to add: \(${slope}(${first}) + ${b} = ${rows[0][1]}\).`,
+            math`f(x) = ${slope}x + ${b}`,
           ],
+          [t`Set the rule equal to the output.`, math`${slope}x + ${b} = ${output}`],
+          ...undoSteps([slope, b], output),
+          [t`Make the whole input equal to \(${input}\).`, math`k + ${shift} = ${input}`],
           ...undoSteps([1, shift], input, 'k'),
         ],
-        where: { k, f: (x) => slope * x + b },
+        where: { k, x: input, f: (x) => slope * x + b },
       };
     },
     check: (k, { figure, equations: [g, goal] }) =>

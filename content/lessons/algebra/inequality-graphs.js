@@ -34,7 +34,6 @@ import {
   shadedBy,
   standardForm,
   stepsToSolve,
-  stepsToYAlone,
   yAlone,
   yAt,
 } from '../shared/lines-and-inequalities.js';
@@ -149,7 +148,7 @@ function drawSlantedRegion(draw, signs) {
     steps: [
       ...readRegionSteps(region),
       [
-        t`Multiply both sides by \(${-run}\) and flip the sign.`,
+        t`Multiply both sides by \(${-run}\) and flip the inequality sign.`,
         math`${-run}y ${sign} ${poly([-rise, -run * b])}`,
       ],
       [move.add(math`${rise}x`), standardForm(coefficients, sign)],
@@ -171,17 +170,19 @@ export const templates = [
     difficulty: 1,
     build(draw) {
       const [a, c, sign] = [draw.int(2, 6), draw.int(2, 12), draw.pick(SIGNS)];
-      const solved = flipped[sign];
       return {
-        prompt: t`Which describes the graph of ${standardForm([a, -1, c], sign)} in the \(xy\)-plane?`,
-        answer: graphWords[solved],
+        prompt: t`Which describes the graph of ${standardForm([a, 1, c], sign)} in the \(xy\)-plane?`,
+        answer: graphWords[sign],
         wrong: [
-          [graphWords[sign], review.trap],
-          [graphWords[otherEdge[solved]], wrongEdge(sign)],
-          [graphWords[otherEdge[sign]], t`${wrongSide} ${edgeRule(sign)}`],
+          [graphWords[flipped[sign]], t`${wrongSide} ${sideRule(sign)}`],
+          [graphWords[otherEdge[sign]], wrongEdge(sign)],
+          [graphWords[otherEdge[flipped[sign]]], t`${wrongSide} ${edgeRule(sign)}`],
         ],
         hints: [say.getYAlone],
-        steps: [...stepsToYAlone([a, -1, c], sign), t`${sideRule(solved)} ${edgeRule(solved)}`],
+        steps: [
+          [move.subtract(math`${a}x`), yAlone([-a, c], sign)],
+          t`${sideRule(sign)} ${edgeRule(sign)}`,
+        ],
       };
     },
     check({ on, above }, { equations: [inequality] }) {

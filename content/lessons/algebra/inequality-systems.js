@@ -92,7 +92,7 @@ export const worked = {
       figure: jobsGraph(t`The region above the money line is shaded too. The point is outside it.`),
     },
     {
-      caption: t`${overlapRule} Look under the time line and above the money line.`,
+      caption: t`${overlapRule} Find a plan in that overlap.`,
       figure: jobsGraph(
         t`Two regions overlap in a triangle with a corner at \((4, 4)\). You move a point.`,
         {
@@ -387,8 +387,8 @@ export const templates = [
           ...stepsToYAlone([up, -1, -risingB], flipped[sign]),
           [
             isGreater(sign)
-              ? t`The solutions are on or above a rising line and a falling line. The lowest one is where the lines cross.`
-              : t`The solutions are on or under a rising line and a falling line. The highest one is where the lines cross.`,
+              ? t`The solutions are on or above a rising line and a falling line. The lowest solution is where the lines cross.`
+              : t`The solutions are on or under a rising line and a falling line. The highest solution is where the lines cross.`,
             math`${up}x + ${risingB} = ${-down}x + ${fallingB}`,
           ],
           [

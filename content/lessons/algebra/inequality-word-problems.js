@@ -284,7 +284,7 @@ export const templates = [
     },
   }),
 
-  numericChoice('reach-a-winning-share', {
+  gridIn('reach-a-winning-share', {
     difficulty: 3,
     story: true,
     build(draw) {
@@ -306,10 +306,8 @@ export const templates = [
         prompt: t`A chess player has won ${wins} of ${played} games. If the player wins every game from now on, what is the least number of additional games needed to have won at least ${share} of all games played?`,
         answer: needed,
         wrong: [
-          draw.pick([
-            [behind, t`That forgets that each new win also adds to the games played.`],
-            [needed - 1, fallsShort],
-          ]),
+          [behind, t`That forgets that each new win also adds to the games played.`],
+          [needed - 1, fallsShort],
           [wins + needed, t`That counts all the wins, not only the additional ones.`],
           [played + needed, t`That counts all the games, not only the additional ones.`],
           [behind * bottom, slip.stopsBeforeDividing(bottom - top)],
@@ -350,7 +348,7 @@ export const templates = [
       const limitOnTotal = t`The total for \(x\) shirts can be at most \(${average}x\) dollars.`;
       draw.require(extra % (average - later) !== 0);
       return {
-        prompt: t`A shop charges ${money(setup)} to set up an order, ${money(early)} each for the first ${first} shirts and ${money(later)} for each additional shirt. What is the least number of shirts for which the total cost is at most ${money(average)} per shirt?`,
+        prompt: t`A shop charges ${money(setup)} to set up an order, ${money(early)} each for the first ${first} shirts and ${money(later)} for each additional shirt. What is the least number of shirts for which the average cost per shirt, including the setup, is at most ${money(average)}?`,
         answer: Math.ceil(bound),
         wrong: [
           [Math.floor(bound), fallsShort],

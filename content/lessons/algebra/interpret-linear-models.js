@@ -58,7 +58,7 @@ export const worked = {
     },
     {
       math: math`\frac{-20}{10} = \changed{-2}`,
-      caption: t`The slope is not a distance. It is a rate: the distance to go drops by 2 kilometers per minute.`,
+      caption: t`Every 10 minutes, the distance to go drops by 20 kilometers. That is 2 kilometers per minute. The slope is a rate, not a distance.`,
       figure: tripGraph({ slopeTriangles: [{ from: [10, 70], to: [20, 50] }] }),
     },
     {
@@ -72,7 +72,7 @@ export const worked = {
       figure: tripGraph({ points: [{ at: [45, 0], coordinates: true }] }),
     },
     {
-      caption: t`An express train makes the same trip. Watch which intercept moves.`,
+      caption: t`An express train makes the same trip. Find the slope that gets it there in 30 minutes.`,
       figure: tripGraph({
         description: t`A line from \((0, 90)\) whose slope you set, and a target at \((30, 0)\).`,
         curves: ['y=mx+90'],

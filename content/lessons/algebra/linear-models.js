@@ -82,7 +82,7 @@ export const worked = {
       }),
     },
     {
-      caption: t`A smaller dog would empty the same bag more slowly.`,
+      caption: t`A smaller dog would empty the same bag more slowly. Find the rate that makes it last 9 weeks.`,
       figure: foodGraph(
         t`A line from \((0, 18)\) whose slope you set, and a target at \((9, 0)\).`,
         {
@@ -194,7 +194,7 @@ export const templates = [
       return {
         prompt: t`Order these plans by the money you have after ${weeks} weeks, from least to greatest.`,
         answer: accounts.map(describe),
-        hints: [t`${startPlusRate} ${move.substitute(weeks, 'x')}`],
+        hints: [t`How much does each plan save or spend in ${weeks} weeks?`],
         steps: accounts.map(({ start, rate, end }) => [
           describe({ start, rate }),
           math`${start} + ${rate}(${weeks}) = ${end}`,
@@ -372,17 +372,18 @@ export const templates = [
     },
   }),
 
-  numericChoice('hours-in-the-base-price', {
+  gridIn('when-the-price-drops', {
     difficulty: 3,
     story: true,
     build(draw) {
       const [k, extra, run] = [draw.int(2, 5), draw.int(2, 6), draw.int(2, 4)];
-      const rate = draw.int(15, 40, 5);
-      const base = rate * (k + draw.int(1, 3));
-      const [hours, cost] = [k + extra, base + rate * extra];
-      const extraHours = t`In the first row, only \(${hours} - k\) hours are charged at the hourly rate.`;
+      const [rate, drop] = [draw.int(15, 40, 5), draw.int(5, 20, 5)];
+      const early = rate + drop;
+      const [hours, cost] = [k + extra, early * k + rate * extra];
+      const findRate = t`Compare the two rows to find the lower rate.`;
+      const extraHours = t`In the first row, only \(${hours} - k\) hours are charged at the lower rate.`;
       return {
-        prompt: t`A music studio charges ${money(base)} in all for the first \(k\) hours of a booking, and a fixed rate for each extra hour. The table shows two bookings longer than \(k\) hours. ${ask.valueOf('k')}`,
+        prompt: t`A music studio charges ${money(early)} per hour for the first \(k\) hours of a booking, and a lower fixed rate for each extra hour. The table shows two bookings longer than \(k\) hours. ${ask.valueOf('k')}`,
         figure: {
           kind: 'table',
           description: t`The hours and total cost of two bookings.`,
@@ -395,23 +396,26 @@ export const templates = [
         answer: k,
         wrong: [
           [extra, t`That is the number of extra hours in the first row.`],
-          [base / rate, t`That charges the first hours at the hourly rate too.`],
-          [rate, t`That is the hourly rate.`],
-          [hours + extra, slip.addsInstead(extra)],
+          [rate, t`That is the lower rate, in dollars per hour.`],
+          [drop * k, slip.stopsBeforeDividing(drop)],
         ],
-        hints: [t`Compare the two rows to find the hourly rate.`, extraHours],
+        hints: [findRate, extraHours],
         steps: [
           [
-            t`Compare the two rows to find the hourly rate.`,
+            findRate,
             math`\frac{${cost + rate * run} - ${cost}}{${hours + run} - ${hours}} = ${rate}`,
           ],
-          [extraHours, math`${base} + ${rate}(${hours} - k) = ${cost}`],
-          [move.subtract(base), math`${rate}(${hours} - k) = ${rate * extra}`],
-          [move.divide(rate), math`${hours} - k = ${extra}`, math`k = ${hours} - ${extra} = ${k}`],
+          [extraHours, math`${early}k + ${rate}(${hours} - k) = ${cost}`],
+          [
+            t`${move.distribute(rate)} ${move.combine}`,
+            math`${early}k + ${rate * hours} - ${rate}k = ${cost}`,
+            math`${drop}k + ${rate * hours} = ${cost}`,
+          ],
+          ...undoSteps([drop, rate * hours], cost, 'k'),
         ],
         where: { k },
       };
     },
-    check: (k, { figure, numbers: [base] }) => near(lineThrough(figure.rows)(k), base),
+    check: (k, { figure, numbers: [early] }) => near(lineThrough(figure.rows)(k), early * k),
   }),
 ];

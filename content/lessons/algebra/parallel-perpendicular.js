@@ -89,7 +89,7 @@ export const worked = {
       figure: cityMap(t`A road through the stadium runs parallel to the railway.`, ['y=2x-5']),
     },
     {
-      caption: t`Lines that cross at a right angle, like the corner of a page, are called perpendicular.`,
+      caption: t`Lines that cross at a right angle, like the corner of a page, are called perpendicular. Find the slope that makes the road perpendicular to the railway.`,
       figure: cityMap(t`A road through the stadium whose slope you set.`, ['y=m(x-4)+3'], {
         sliders: [{ name: 'm', range: [-3, 3], step: 0.5, start: 2, label: t`Slope` }],
         goal: {
@@ -138,7 +138,7 @@ function interceptStep(slope, [x, y]) {
   return [
     findIntercept(x, y),
     math`${y} = ${slope}(${x}) + b`,
-    math`b = ${y} - ${product} = ${frac(y).sub(product)}`,
+    math`b = ${y} + ${product.neg()} = ${frac(y).sub(product)}`,
   ];
 }
 
@@ -258,7 +258,7 @@ export const templates = [
           })),
           fillInForm.means(({ m, b }) => ({ rule: (x) => m * x + b })),
         ],
-        hints: [t`Each step needs a number from the step before it.`],
+        hints: [t`Which step needs nothing but the given equation?`],
         steps: [
           ...stepsToYAlone([a, b, c]),
           turnStep(frac(-a, b)),

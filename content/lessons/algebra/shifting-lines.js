@@ -77,7 +77,7 @@ export const worked = {
       }),
     },
     {
-      caption: t`What happens in standard form? It is tempting to change 16 to 18.`,
+      caption: t`In standard form, it is tempting to change 16 to 18. Find the total that really raises the cable by 2 meters.`,
       figure: cableGraph(t`A line whose total you set, and a target at \((0, 6)\).`, {
         curves: [oldCable, 'x+4y=c'],
         points: [raisedEnd],
@@ -90,7 +90,7 @@ export const worked = {
       }),
     },
     {
-      math: [math`x + 4(\changed{y - 2}) = 16`, math`x + 4y = 24`],
+      math: [math`x + 4(\changed{y - 2}) = 16`, math`x + 4y - 8 = 16`, math`x + 4y = 24`],
       caption: t`Here is a shortcut. Each new height minus 2 is an old height. So put \(y - 2\) in place of \(y\).`,
       figure: cableGraph(t`The line moves up 2 and stays parallel to where it was.`, {
         curves: [oldCable, 'x+4y=24'],

@@ -108,7 +108,7 @@ export const worked = {
       }),
     },
     {
-      caption: t`A different storm gives these two points. See what each slider does to the line.`,
+      caption: t`A different storm gives these two points. Find the \(m\) and \(b\) that put the line through both.`,
       figure: snowGraph(t`A line that you set, and targets at \((0, 2)\) and \((4, 14)\).`, {
         curves: ['y=mx+b'],
         points: [
@@ -296,6 +296,8 @@ export const templates = [
       const a = m.div(p);
       const c = a.mul(q).add(b);
       draw.require(gcd(rise, run) === 1 && Math.abs(b + rise) < 6 && areWhole(c.mul(2)));
+      // Otherwise c is just the height of the second marked point.
+      draw.require(q !== p * run);
       const marked = [
         [0, b],
         [run, b + rise],

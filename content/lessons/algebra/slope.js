@@ -92,7 +92,7 @@ export const worked = {
       caption: t`Share the $40 among the 4 weeks: you add $10 a week. Rise divided by run is called the slope, and its letter is \(m\).`,
     },
     {
-      caption: t`The slope is how much \(y\) changes each time \(x\) goes up by 1. You started with $5. What if you saved faster?`,
+      caption: t`The slope is how much \(y\) changes each time \(x\) goes up by 1. You started with $5. Find the slope that reaches $65 in 4 weeks.`,
       figure: savingsGraph(
         t`A line from \((0, 5)\) whose slope you set, and a target at \((4, 65)\).`,
         {
@@ -108,7 +108,7 @@ export const worked = {
       ),
     },
     {
-      caption: t`Now start with $60. If you leave the money alone, the line is flat and its slope is 0. What if you spend it?`,
+      caption: t`Now start with $60. If you leave the money alone, the line is flat and its slope is 0. Find the slope that spends it all in 6 weeks.`,
       figure: savingsGraph(
         t`A line from \((0, 60)\) whose slope you set, and a target at \((6, 0)\).`,
         {

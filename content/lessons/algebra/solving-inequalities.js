@@ -26,6 +26,7 @@ import {
   mistake,
   otherEdge,
   roundingStep,
+  say,
   signAfterDividing,
   stepsToSolve,
 } from '../shared/lines-and-inequalities.js';
@@ -76,7 +77,7 @@ export const worked = {
     },
     {
       math: math`-5x > \changed{-60}`,
-      caption: t`Solve it like an equation. ${move.subtract(80)} Adding or subtracting never flips the sign.`,
+      caption: t`Solve it like an equation. ${move.subtract(80)} Adding or subtracting never changes which way the inequality sign points.`,
     },
     {
       caption: t`Next you will divide by a negative, so watch what that does. Divide \(2 < 4\) by \(-1\), and the order turns around: \(-2 > -4\).`,
@@ -112,7 +113,7 @@ export const worked = {
 
 export const review = {
   points: [
-    t`Solve an inequality like an equation, but flip the sign when you multiply or divide by a negative.`,
+    t`Solve an inequality like an equation, but flip the inequality sign when you multiply or divide by a negative.`,
     dotRule,
     t`Test one number from your answer in the original inequality.`,
   ],
@@ -120,7 +121,6 @@ export const review = {
 };
 
 const getTermAlone = (a) => t`First get \(${a}x\) alone.`;
-const wrongEdge = (bound) => t`Check whether \(${bound}\) itself is a solution.`;
 
 // An action takes and gives `[a, b, c]`, for the sides `ax + b` and `c`.
 const subtracting = (amount) =>
@@ -200,9 +200,9 @@ export const templates = [
         answer: [
           scaling(move.multiply(divisor), divisor),
           subtracting(b),
-          scaling(t`Divide both sides by \(${-a}\) and flip the sign.`, -1 / a),
+          scaling(t`Divide both sides by \(${-a}\) and flip the inequality sign.`, -1 / a),
         ],
-        hints: [t`Undo the last thing that was done to \(x\) first.`],
+        hints: [t`The whole left side is a fraction. Which move clears it?`],
         steps: [
           [move.multiply(divisor), math`${b} - ${a}x ${sign} ${c * divisor}`],
           ...stepsToSolve([-a, b, c * divisor], sign),
@@ -231,6 +231,10 @@ export const templates = [
       ];
       const [c, sign] = [a * bound + b, flipped[shown]];
       const withSign = (relation) => math`${b} + ${a}x ${relation} ${c}`;
+      const wrongOption = (relation, rule) => [
+        withSign(relation),
+        t`Solving that gives \(x ${flipped[relation]} ${bound}\). ${rule}`,
+      ];
       const ray = isGreater(shown)
         ? { from: bound, openFrom: isStrict(shown) }
         : { to: bound, openTo: isStrict(shown) };
@@ -245,9 +249,9 @@ export const templates = [
         },
         answer: withSign(sign),
         wrong: [
-          [withSign(shown), mistake.keepsDirection],
-          [withSign(otherEdge[sign]), t`${wrongEdge(bound)} ${dotRule}`],
-          [withSign(otherEdge[shown]), t`${mistake.keepsDirection} ${wrongEdge(bound)}`],
+          wrongOption(shown, say.negativeFlips),
+          wrongOption(otherEdge[sign], dotRule),
+          wrongOption(otherEdge[shown], say.negativeFlips),
         ],
         hints: [t`Write what the number line says about \(x\). ${dotRule}`],
         steps: [
@@ -340,8 +344,8 @@ export const templates = [
       const [a, q] = draw.distinct(2, 2, 6);
       const [b, p] = draw.distinct(2, 1, 12);
       const target = math`${p} - ${q}x`;
-      const threeParts = t`This says that the middle lies between two numbers. Do each move to all three parts.`;
-      const whichEnd = t`${target} gets smaller as \(x\) gets greater.`;
+      const threeParts = t`Get \(x\) alone in the middle. Do each move to all three parts.`;
+      const whichEnd = t`As \(x\) gets greater, ${target} gets smaller.`;
       return {
         prompt: t`If \(${b - a * high} \le ${b} - ${a}x \le ${b - a * low}\), what is the least possible value of ${target}?`,
         answer: p - q * high,
@@ -354,7 +358,7 @@ export const templates = [
         hints: [threeParts, whichEnd],
         steps: [
           [t`${threeParts} Subtract ${b}.`, math`${-a * high} \le ${-a}x \le ${-a * low}`],
-          [t`Divide by \(${-a}\), and flip both signs.`, math`${high} \ge x \ge ${low}`],
+          [t`Divide by \(${-a}\), and flip both inequality signs.`, math`${high} \ge x \ge ${low}`],
           [
             t`${whichEnd} ${move.substitute(high, 'x')}`,
             math`${p} - ${q}(${high}) = ${p - q * high}`,

@@ -106,7 +106,7 @@ export const worked = {
       caption: t`${move.divide(3)} ${say.slopeIs(frac(-2, 3))} For 3 more close shots, you need 2 fewer long ones.`,
     },
     {
-      caption: t`Each score has its own line.`,
+      caption: t`Each score has its own line. Find the one that passes through \((6, 6)\).`,
       figure: shotsGraph(t`A line whose total you set, and a target at \((6, 6)\).`, {
         curves: ['2x+3y=c'],
         points: [{ at: [6, 6], coordinates: true }],
@@ -161,7 +161,7 @@ export const templates = [
       const [x, y] = draw.distinct(2, 3, 12);
       const total = a * x + b * y;
       return {
-        prompt: t`The equation ${standardForm([a, b, total])} describes the seats in a cafe with \(x\) small tables and \(y\) large tables. If there are ${x} small tables, how many large tables are there?`,
+        prompt: t`The equation ${standardForm([a, b, total])} counts the seats in a cafe with \(x\) small tables and \(y\) large tables. If there are ${x} small tables, how many large tables are there?`,
         answer: y,
         wrong: [[b * y, slip.stopsBeforeDividing(b)]],
         hints: [move.substitute(x, 'x')],

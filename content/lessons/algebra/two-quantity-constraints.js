@@ -64,7 +64,7 @@ export const worked = {
       figure: plantsGraph({ points: [{ at: [10, 6], coordinates: true, guides: true }] }),
     },
     {
-      caption: t`Every point on the line costs exactly $60. Moving along it trades one plant for the other.`,
+      caption: t`Every point on the line costs exactly $60. Move along it to find the point with the most ferns.`,
       figure: plantsGraph({
         points: [{ at: ['n', '(60-3n)/5'], coordinates: true, guides: true }],
         sliders: [{ name: 'n', range: [0, 20], step: 5, start: 10, label: t`Sunflowers` }],

@@ -98,7 +98,8 @@ export function pointTest([x, y], region) {
   const [m, b] = region.line;
   const isTrue = isInRegion([x, y], region);
   const claim = isTrue ? math : untrue;
-  const filled = claim`${y} ${region.sign} ${m}(${x}) + ${b}`;
+  const product = m === 1 ? x : math`${m}(${x})`;
+  const filled = claim`${y} ${region.sign} ${product} + ${b}`;
   const result = claim`${y} ${region.sign} ${m * x + b}`;
   return isTrue
     ? t`${point(x, y)} gives ${filled}, or ${result}, which is true.`
