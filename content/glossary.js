@@ -1,10 +1,11 @@
 import { t } from './kit/prose.js';
 
 const MEAN =
-  /(?<=\b(?:the|a|its|their|same|new|sample|greater|whose|and|or) |’s |^)means?(?! that)/;
+  /(?<=\b(?:the|a|its|their|same|new|sample|greater|whose|correct|and|or) |’s |, |^)means?(?! that)/;
 const RANGE =
-  /(?<=\b(?:the|a|its|their|same|new|greater|larger|smaller|and|or) |’s |^)ranges?(?! of (?:plausible|likely|possible))/;
-const MODE = /(?<!(?:degree|radian|calculator|calculator’s|wrong|which) )modes?/;
+  /(?<=\b(?:the|a|its|their|same|new|greater|larger|smaller|and|or) |’s |, |^)ranges?(?! of (?:plausible|likely|possible))/;
+// A sample that starts with or holds an amount is a lump of something in a laboratory.
+const SAMPLE = /(?<!sample (?:starts|holds)[^]*)sampl(?:es?|ed|ing)(?! starts| holds)/;
 const SQUARE_UNIT = /square (?:units?|inch(?:es)?|foot|feet|yards?|miles?|\w*meters?)/;
 const CUBIC_UNIT = /cubic (?:units?|inch(?:es)?|foot|feet|yards?|\w*meters?)/;
 const SOLUTION = /(?<!(?:%|acid|salt|saline|sugar|cleaning|liters of(?: a| the)?) )solutions?/;
@@ -36,15 +37,12 @@ export const glossary = [
   ['represent', t`To stand for something, or to show it in math.`, /represent(?:s|ed|ing)?/],
   ['satisfy', t`To make an equation or inequality true.`, /satisf(?:y|ies|ied|ying)/],
   ['interpretation', t`What a number or a formula means in the story.`],
-  ['approximately', t`Close to, but not exactly.`, /approximate(?:ly)?/],
   ['estimate', t`A sensible value that is close to the true one.`, /estimat(?:es?|ed|ing)/],
   ['to the nearest', t`Rounded to this place. To the nearest tenth, 3.47 is 3.5.`],
-  ['respectively', t`In the same order as they were just named.`],
   ['must be', t`Is so in every case, with no exception.`],
   ['could be', t`Is so in at least one case.`],
   ['maximum', t`The greatest value that something reaches.`],
   ['minimum', t`The least value that something reaches.`],
-  ['initial', t`At the start, before anything changes.`, /initial(?:ly)?/],
   ['increase', t`To go up, or get bigger.`, /increas(?:es?|ed|ing)/],
   ['decrease', t`To go down, or get smaller.`, /decreas(?:es?|ed|ing)/],
   ['per', t`For each one.`, /per/],
@@ -54,11 +52,13 @@ export const glossary = [
   ['integer', t`A number with no fraction part. It can be positive, negative or zero.`],
   ['positive', t`Greater than zero.`, /positive(?! association)/],
   ['negative', t`Less than zero.`, /negative(?! association)/],
-  ['consecutive', t`Following one after another, like 7, 8 and 9.`],
   ['sum', t`The result of adding.`],
   ['difference', t`The result of subtracting.`],
-  ['product', t`The result of multiplying.`, /products? of|(?<=(?:their|whose|as a) )product/],
-  ['quotient', t`The result of dividing.`],
+  [
+    'product',
+    t`The result of multiplying.`,
+    /products? of|(?<=(?:their|whose|which|as a) )product/,
+  ],
   ['numerator', t`The top of a fraction.`],
   ['denominator', t`The bottom of a fraction.`],
   ['absolute value', t`How far a number is from zero. It is never negative.`],
@@ -74,7 +74,6 @@ export const glossary = [
     'constant',
     t`A number that does not change, even when a letter stands for it. A constant speed or rate stays the same.`,
   ],
-  ['variable', t`A letter for a number that is unknown or can change.`],
   ['coefficient', t`The number that multiplies a letter.`],
   [
     'term',
@@ -94,6 +93,7 @@ export const glossary = [
     t`Equations or inequalities that must all be true at once.`,
     /(?<!(?:solar|sound|metric) )systems?/,
   ],
+  ['real solution', t`A solution that is a number on the number line.`],
   ['function', t`A rule that gives exactly one output for each input.`],
   [
     'linear',
@@ -128,12 +128,17 @@ export const glossary = [
   // Data
   ['mean', t`The average: add the values, then divide by how many there are.`, MEAN],
   ['median', t`The middle value, once the values are in order.`],
-  ['mode', t`The value that appears most often.`, MODE],
   ['range', t`The greatest value minus the least value.`, RANGE],
   ['standard deviation', t`A measure of how spread out the values are around their mean.`],
   ['outlier', t`A value that is far from all the others.`],
   ['frequency', t`How many times a value appears.`, /frequenc(?:y|ies)/],
   ['scatterplot', t`A graph with one dot for each pair of values.`, /scatter ?plots?/],
+  ['histogram', t`A bar graph that counts how many values fall in each interval.`],
+  [
+    'predict',
+    t`To say what value a model gives, which may not be the true one.`,
+    /predict(?:s|ed|ions?)?/,
+  ],
   ['line of best fit', t`The straight line that follows the dots most closely.`],
   [
     'probability',
@@ -145,7 +150,7 @@ export const glossary = [
     t`By chance alone, so that each one is equally likely to be picked.`,
     /random(?:ly)?/,
   ],
-  ['sample', t`The part of a group that is really asked or measured.`, /sampl(?:es?|ed|ing)/],
+  ['sample', t`The part of a group that is really asked or measured.`, SAMPLE],
   ['population', t`The whole group being studied, or how many live in a place.`],
   [
     'margin of error',
@@ -163,7 +168,7 @@ export const glossary = [
   ['parallel', t`Running in the same direction, and never meeting.`],
   ['perpendicular', t`Meeting at a right angle.`],
   ['intersect', t`To cross or meet.`, /intersect(?:s|ed|ing|ions?)?/],
-  ['midpoint', t`The point exactly halfway between two others.`],
+  ['segment', t`The straight piece of a line between two points.`],
   ['right angle', t`An angle of 90 degrees, like the corner of a page.`],
   ['right triangle', t`A triangle with one angle of 90 degrees.`],
   ['acute', t`Smaller than 90 degrees.`],
@@ -182,9 +187,11 @@ export const glossary = [
   ['circumference', t`The distance all the way around a circle.`],
   ['arc', t`A part of the edge of a circle.`],
   ['tangent to', t`Touching a curve at one point without crossing it.`],
+  ['sector', t`A slice of a circle, like a slice of pizza.`],
   ['radian', t`A unit for angles. Half a turn is \(\pi\) radians.`],
   ['prism', t`A solid with two matching ends and flat sides, like a box.`],
   ['cylinder', t`A solid shaped like a can.`],
+  ['cone', t`A solid with a round base that narrows to a point.`],
   ['sphere', t`A solid shaped like a ball.`],
 
   // US units and money
