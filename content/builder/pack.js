@@ -64,6 +64,7 @@ function lessonSection(lesson) {
       { id, unitId, skillId, needs, templateIds, story, worked, review },
       english,
     ),
+    [entryNames.templates]: templates.map(summaryOf),
   };
   for (const template of templates) {
     entries[entryNames.variants(template.id)] = encode(questionsOf(template), english);

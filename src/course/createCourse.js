@@ -69,6 +69,9 @@ export function createCourse({ has, read }) {
     language: manifest.language,
     catalogue: read(sectionNames.course, entryNames.catalogue),
     templates: remembered(() => read(sectionNames.templates, entryNames.templates)),
+    templatesOf: remembered((lessonId) =>
+      read(sectionNames.lesson(lessonId), entryNames.templates),
+    ),
     hasLesson,
     ...inLanguage(manifest.language),
     english: inLanguage(SOURCE_LANGUAGE),

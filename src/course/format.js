@@ -5,7 +5,7 @@
  *   course.zip            manifest.json, catalogue.json
  *   templates.zip         templates.json
  *   glossary.zip          glossary.json, strings.json
- *   lessons/<id>.zip      lesson.json, templates/<name>.json, terms.json, strings.json
+ *   lessons/<id>.zip      lesson.json, templates.json, templates/<name>.json, terms.json, strings.json
  *   translated/<section>  strings.json
  *
  * A section's own strings are English. Only the manifest and translated/ differ between languages.

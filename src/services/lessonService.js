@@ -8,10 +8,7 @@ export function createLessonService({ db, platform, packs, ledger }) {
   const timestamp = () => new Date(platform.now()).toISOString();
 
   async function drawRun(sql, lesson, pausedRun) {
-    const templates = packs
-      .course()
-      .templates()
-      .filter(({ lessonId }) => lessonId === lesson.id);
+    const templates = packs.course().templatesOf(lesson.id);
     const recentIds = await listRecentQuestionIds(sql, lesson.skillId);
     return {
       id: platform.newId(),
