@@ -22,7 +22,7 @@ import {
   isSolutionSet,
   say,
   solutionSet,
-} from '../shared/nonlinear-equations.js';
+} from '../shared/nonlinearEquations.js';
 
 export const needs = ['signed-numbers', 'two-step-equations', 'multi-step-equations'];
 

@@ -29,7 +29,7 @@ import {
   rootsOf,
   say,
   solutionSet,
-} from '../shared/nonlinear-equations.js';
+} from '../shared/nonlinearEquations.js';
 
 export const needs = ['powers-and-roots', 'multiplying-polynomials', 'zero-product'];
 

@@ -28,7 +28,7 @@ import {
   solutionCount,
   withRoots,
   wrongCounts,
-} from '../shared/nonlinear-equations.js';
+} from '../shared/nonlinearEquations.js';
 
 export const needs = ['quadratic-formula', 'coordinate-plane', 'function-notation'];
 

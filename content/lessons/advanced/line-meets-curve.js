@@ -30,7 +30,7 @@ import {
   solutionCount,
   withRoots,
   wrongCounts,
-} from '../shared/nonlinear-equations.js';
+} from '../shared/nonlinearEquations.js';
 
 export const needs = ['substitution', 'zero-product', 'discriminant'];
 

@@ -27,7 +27,7 @@ import {
   nameCoefficients,
   rootsOf,
   say,
-} from '../shared/nonlinear-equations.js';
+} from '../shared/nonlinearEquations.js';
 
 export const needs = ['order-of-operations', 'rational-exponents', 'completing-the-square'];
 

@@ -32,7 +32,7 @@ import {
   say,
   solutionSet,
   withRoots,
-} from '../shared/nonlinear-equations.js';
+} from '../shared/nonlinearEquations.js';
 
 export const needs = ['powers-and-roots', 'zero-product', 'completing-the-square'];
 

@@ -26,7 +26,7 @@ import {
   say,
   solutionSet,
   withRoots,
-} from '../shared/nonlinear-equations.js';
+} from '../shared/nonlinearEquations.js';
 
 export const needs = ['multi-step-equations', 'rational-expressions', 'zero-product'];
 

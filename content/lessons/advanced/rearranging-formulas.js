@@ -11,7 +11,7 @@ import {
   state,
   t,
 } from '../../kit/index.js';
-import { action, leavesXAlone, say } from '../shared/nonlinear-equations.js';
+import { action, leavesXAlone, say } from '../shared/nonlinearEquations.js';
 
 export const needs = ['common-factors-and-squares', 'radical-equations', 'rational-equations'];
 

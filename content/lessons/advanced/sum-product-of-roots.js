@@ -31,7 +31,7 @@ import {
   rootsOf,
   say,
   withRoots,
-} from '../shared/nonlinear-equations.js';
+} from '../shared/nonlinearEquations.js';
 
 export const needs = ['zero-product', 'quadratic-formula', 'matching-coefficients'];
 

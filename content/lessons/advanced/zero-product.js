@@ -27,7 +27,7 @@ import {
   say,
   solutionSet,
   withRoots,
-} from '../shared/nonlinear-equations.js';
+} from '../shared/nonlinearEquations.js';
 
 export const needs = ['two-step-equations', 'common-factors-and-squares', 'factoring-trinomials'];
 

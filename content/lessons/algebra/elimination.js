@@ -17,7 +17,7 @@ import {
   terms,
   valueOf,
 } from '../../kit/index.js';
-import { areWhole } from '../shared/linear-equation-steps.js';
+import { areWhole } from '../shared/linearEquationSteps.js';
 import {
   askFor,
   combined,
@@ -30,7 +30,7 @@ import {
   mistake,
   say,
   scaled,
-} from '../shared/linear-systems.js';
+} from '../shared/linearSystems.js';
 
 export const needs = ['substitution', 'signed-numbers', 'standard-form'];
 

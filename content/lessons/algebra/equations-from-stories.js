@@ -16,7 +16,7 @@ import {
   t,
   valueOf,
 } from '../../kit/index.js';
-import { areWhole, gatherSteps, undoSteps } from '../shared/linear-equation-steps.js';
+import { areWhole, gatherSteps, undoSteps } from '../shared/linearEquationSteps.js';
 
 export const needs = ['words-to-math', 'multi-step-equations'];
 

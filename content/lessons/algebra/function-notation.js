@@ -23,8 +23,8 @@ import {
   gatherSteps,
   repeatsAdding,
   undoSteps,
-} from '../shared/linear-equation-steps.js';
-import { graphThrough, lineThrough, tableOfValues } from '../shared/linear-functions.js';
+} from '../shared/linearEquationSteps.js';
+import { graphThrough, lineThrough, tableOfValues } from '../shared/linearFunctions.js';
 
 export const needs = ['multi-step-equations', 'coordinate-plane'];
 

@@ -15,7 +15,7 @@ import {
   t,
   untrue,
 } from '../../kit/index.js';
-import { gatherSteps, openParentheses, undoSteps } from '../shared/linear-equation-steps.js';
+import { gatherSteps, openParentheses, undoSteps } from '../shared/linearEquationSteps.js';
 
 export const needs = ['multi-step-equations', 'coordinate-plane'];
 

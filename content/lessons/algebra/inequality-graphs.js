@@ -36,7 +36,7 @@ import {
   stepsToSolve,
   yAlone,
   yAt,
-} from '../shared/lines-and-inequalities.js';
+} from '../shared/linesAndInequalities.js';
 
 export const needs = ['slope-intercept-form', 'standard-form', 'solving-inequalities'];
 

@@ -17,7 +17,7 @@ import {
   t,
   valueOf,
 } from '../../kit/index.js';
-import { tableOfValues } from '../shared/linear-functions.js';
+import { tableOfValues } from '../shared/linearFunctions.js';
 import {
   SIGNS,
   fits,
@@ -36,7 +36,7 @@ import {
   stepsToSolve,
   stepsToYAlone,
   yAlone,
-} from '../shared/lines-and-inequalities.js';
+} from '../shared/linesAndInequalities.js';
 
 export const needs = ['substitution', 'inequality-word-problems', 'inequality-graphs'];
 

@@ -21,7 +21,7 @@ import {
   roundingStep,
   say,
   stepsToSolve,
-} from '../shared/lines-and-inequalities.js';
+} from '../shared/linesAndInequalities.js';
 
 export const needs = ['equations-from-stories', 'solving-inequalities'];
 

@@ -19,8 +19,8 @@ import {
   valueOf,
   verbatim,
 } from '../../kit/index.js';
-import { repeatsAdding } from '../shared/linear-equation-steps.js';
-import { functionOf, graphThrough, lineThrough } from '../shared/linear-functions.js';
+import { repeatsAdding } from '../shared/linearEquationSteps.js';
+import { functionOf, graphThrough, lineThrough } from '../shared/linearFunctions.js';
 
 export const needs = ['linear-models', 'function-notation'];
 

@@ -23,7 +23,7 @@ import {
   gatherSteps,
   repeatsAdding,
   undoSteps,
-} from '../shared/linear-equation-steps.js';
+} from '../shared/linearEquationSteps.js';
 import {
   dividesRunByRise,
   fillInForm,
@@ -33,7 +33,7 @@ import {
   slopeInterceptForm,
   slopeStep,
   tableOfValues,
-} from '../shared/linear-functions.js';
+} from '../shared/linearFunctions.js';
 
 export const needs = ['slope', 'slope-intercept-form'];
 

@@ -26,8 +26,8 @@ import {
   areWhole,
   openParentheses,
   undoSteps,
-} from '../shared/linear-equation-steps.js';
-import { functionOf, graphThrough, lineThrough } from '../shared/linear-functions.js';
+} from '../shared/linearEquationSteps.js';
+import { functionOf, graphThrough, lineThrough } from '../shared/linearFunctions.js';
 
 export const needs = ['slope-intercept-form', 'equations-from-stories'];
 

@@ -24,7 +24,7 @@ import {
   gatherSteps,
   openParentheses,
   undoSteps,
-} from '../shared/linear-equation-steps.js';
+} from '../shared/linearEquationSteps.js';
 
 export const needs = ['two-step-equations', 'distributing', 'adding-fractions'];
 

@@ -23,7 +23,7 @@ import {
   slopeInterceptForm,
   slopeStep,
   tableOfValues,
-} from '../shared/linear-functions.js';
+} from '../shared/linearFunctions.js';
 import {
   coprimePair,
   fits,
@@ -31,7 +31,7 @@ import {
   slopeOf,
   standardForm,
   stepsToYAlone,
-} from '../shared/lines-and-inequalities.js';
+} from '../shared/linesAndInequalities.js';
 
 export const needs = ['line-from-points', 'standard-form'];
 

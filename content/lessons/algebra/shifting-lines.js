@@ -21,8 +21,8 @@ import {
   lineThrough,
   slopeStep,
   tableOfValues,
-} from '../shared/linear-functions.js';
-import { coprimePair, fits, say, standardForm, yAt } from '../shared/lines-and-inequalities.js';
+} from '../shared/linearFunctions.js';
+import { coprimePair, fits, say, standardForm, yAt } from '../shared/linesAndInequalities.js';
 
 export const needs = ['slope-intercept-form', 'standard-form', 'parallel-perpendicular'];
 

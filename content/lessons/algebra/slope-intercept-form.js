@@ -28,7 +28,7 @@ import {
   openParentheses,
   repeatsAdding,
   undoSteps,
-} from '../shared/linear-equation-steps.js';
+} from '../shared/linearEquationSteps.js';
 import {
   dividesRunByRise,
   fillInForm,
@@ -38,7 +38,7 @@ import {
   slopeInterceptForm,
   slopeStep,
   tableOfValues,
-} from '../shared/linear-functions.js';
+} from '../shared/linearFunctions.js';
 
 export const needs = ['slope', 'function-notation'];
 

@@ -23,7 +23,7 @@ import {
   gatherSteps,
   openParentheses,
   repeatsAdding,
-} from '../shared/linear-equation-steps.js';
+} from '../shared/linearEquationSteps.js';
 
 export const needs = ['multi-step-equations', 'distributing'];
 

@@ -29,7 +29,7 @@ import {
   say,
   signAfterDividing,
   stepsToSolve,
-} from '../shared/lines-and-inequalities.js';
+} from '../shared/linesAndInequalities.js';
 
 export const needs = ['signed-numbers', 'two-step-equations', 'multi-step-equations'];
 

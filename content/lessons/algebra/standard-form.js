@@ -18,7 +18,7 @@ import {
   t,
   valueOf,
 } from '../../kit/index.js';
-import { graphThrough, slopeStep, tableOfValues } from '../shared/linear-functions.js';
+import { graphThrough, slopeStep, tableOfValues } from '../shared/linearFunctions.js';
 import {
   coprimePair,
   fits,
@@ -29,7 +29,7 @@ import {
   stepsToYAlone,
   xAt,
   yAt,
-} from '../shared/lines-and-inequalities.js';
+} from '../shared/linesAndInequalities.js';
 
 export const needs = ['two-step-equations', 'slope', 'slope-intercept-form'];
 

@@ -20,8 +20,8 @@ import {
   terms,
   valueOf,
 } from '../../kit/index.js';
-import { areWhole, gatherSteps, undoSteps } from '../shared/linear-equation-steps.js';
-import { lineOf } from '../shared/linear-functions.js';
+import { areWhole, gatherSteps, undoSteps } from '../shared/linearEquationSteps.js';
+import { lineOf } from '../shared/linearFunctions.js';
 import {
   askFor,
   equationOf,
@@ -30,7 +30,7 @@ import {
   mistake,
   say,
   substitutionSteps,
-} from '../shared/linear-systems.js';
+} from '../shared/linearSystems.js';
 
 export const needs = ['systems-by-graph', 'distributing', 'multi-step-equations'];
 

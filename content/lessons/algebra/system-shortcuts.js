@@ -16,7 +16,7 @@ import {
   t,
   valueOf,
 } from '../../kit/index.js';
-import { areWhole, undoSteps } from '../shared/linear-equation-steps.js';
+import { areWhole, undoSteps } from '../shared/linearEquationSteps.js';
 import {
   askFor,
   combined,
@@ -26,7 +26,7 @@ import {
   lineAt,
   mistake,
   say,
-} from '../shared/linear-systems.js';
+} from '../shared/linearSystems.js';
 
 export const needs = ['elimination', 'solve-for-an-expression'];
 

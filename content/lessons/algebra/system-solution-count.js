@@ -17,10 +17,10 @@ import {
   term,
   untrue,
 } from '../../kit/index.js';
-import { undoSteps } from '../shared/linear-equation-steps.js';
-import { graphThrough, lineOf, slopeStep } from '../shared/linear-functions.js';
-import { equationOf, leftSide, mistake, say, scaled } from '../shared/linear-systems.js';
-import { solutionCount } from '../shared/nonlinear-equations.js';
+import { undoSteps } from '../shared/linearEquationSteps.js';
+import { graphThrough, lineOf, slopeStep } from '../shared/linearFunctions.js';
+import { equationOf, leftSide, mistake, say, scaled } from '../shared/linearSystems.js';
+import { solutionCount } from '../shared/nonlinearEquations.js';
 
 export const needs = [
   'systems-by-graph',

@@ -14,8 +14,8 @@ import {
   t,
   valueOf,
 } from '../../kit/index.js';
-import { areDistinct, areWhole, undoSteps } from '../shared/linear-equation-steps.js';
-import { eliminationSteps, equationOf, lineAt, say } from '../shared/linear-systems.js';
+import { areDistinct, areWhole, undoSteps } from '../shared/linearEquationSteps.js';
+import { eliminationSteps, equationOf, lineAt, say } from '../shared/linearSystems.js';
 
 export const needs = ['elimination', 'substitution', 'two-quantity-constraints'];
 

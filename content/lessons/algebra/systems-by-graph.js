@@ -22,9 +22,9 @@ import {
   term,
   valueOf,
 } from '../../kit/index.js';
-import { areWhole, undoSteps } from '../shared/linear-equation-steps.js';
-import { lineOf, lineThrough } from '../shared/linear-functions.js';
-import { equationOf, lineAt, mistake, say } from '../shared/linear-systems.js';
+import { areWhole, undoSteps } from '../shared/linearEquationSteps.js';
+import { lineOf, lineThrough } from '../shared/linearFunctions.js';
+import { equationOf, lineAt, mistake, say } from '../shared/linearSystems.js';
 
 export const needs = ['coordinate-plane', 'slope-intercept-form', 'standard-form'];
 

@@ -15,8 +15,8 @@ import {
   t,
   valueOf,
 } from '../../kit/index.js';
-import { graphThrough, lineThrough } from '../shared/linear-functions.js';
-import { coprimePair, fits, standardForm, xAt, yAt } from '../shared/lines-and-inequalities.js';
+import { graphThrough, lineThrough } from '../shared/linearFunctions.js';
+import { coprimePair, fits, standardForm, xAt, yAt } from '../shared/linesAndInequalities.js';
 
 export const needs = ['equations-from-stories', 'standard-form'];
 

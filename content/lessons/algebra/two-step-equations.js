@@ -23,7 +23,7 @@ import {
   openParentheses,
   repeatsAdding,
   undoSteps,
-} from '../shared/linear-equation-steps.js';
+} from '../shared/linearEquationSteps.js';
 
 export const needs = ['signed-numbers', 'multiplying-fractions', 'variables-and-like-terms'];
 

@@ -24,7 +24,7 @@ import {
   t,
   valueOf,
 } from '../../kit/index.js';
-import { lineOf, lineThrough, tableOfValues } from '../shared/linear-functions.js';
+import { lineOf, lineThrough, tableOfValues } from '../shared/linearFunctions.js';
 import { curveThrough, exponential, vertexForm } from '../shared/nonlinearFunctions.js';
 import { askBestModel, dotsAt, fitOf, followsDots, trendOf } from '../shared/scatterplots.js';
 

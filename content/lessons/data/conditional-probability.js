@@ -13,7 +13,7 @@ import {
   t,
   valueOf,
 } from '../../kit/index.js';
-import { gatherSteps } from '../shared/linear-equation-steps.js';
+import { gatherSteps } from '../shared/linearEquationSteps.js';
 import {
   chance,
   countsTable,
@@ -25,7 +25,7 @@ import {
   total,
   wantedOverAll,
   wantedOverUnwanted,
-} from '../shared/two-way-tables.js';
+} from '../shared/twoWayTables.js';
 
 export const needs = ['probability-basics'];
 

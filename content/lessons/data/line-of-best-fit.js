@@ -23,7 +23,7 @@ import {
   functionOf,
   lineOf,
   slopeInterceptForm,
-} from '../shared/linear-functions.js';
+} from '../shared/linearFunctions.js';
 import { askAbout } from '../shared/nonlinearFunctions.js';
 import {
   dotsAt,

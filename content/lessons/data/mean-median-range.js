@@ -30,7 +30,7 @@ import {
   sumFromMean,
   writtenOut,
 } from '../shared/dataSets.js';
-import { areWhole } from '../shared/linear-equation-steps.js';
+import { areWhole } from '../shared/linearEquationSteps.js';
 
 export const needs = ['decimals-and-rounding', 'two-step-equations'];
 

@@ -33,7 +33,7 @@ import {
   sumFromMean,
   writtenOut,
 } from '../shared/dataSets.js';
-import { areWhole } from '../shared/linear-equation-steps.js';
+import { areWhole } from '../shared/linearEquationSteps.js';
 
 export const needs = ['mean-median-range', 'frequency-displays', 'box-plots-and-spread'];
 

@@ -17,7 +17,7 @@ import {
   t,
   valueOf,
 } from '../../kit/index.js';
-import { areWhole } from '../shared/linear-equation-steps.js';
+import { areWhole } from '../shared/linearEquationSteps.js';
 import { asPercent, stillDecimal, toDecimal } from '../shared/percents.js';
 
 export const needs = ['decimals-and-rounding', 'multi-step-equations', 'ratios-and-proportions'];

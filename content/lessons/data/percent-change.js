@@ -16,7 +16,7 @@ import {
   t,
   valueOf,
 } from '../../kit/index.js';
-import { areWhole } from '../shared/linear-equation-steps.js';
+import { areWhole } from '../shared/linearEquationSteps.js';
 import {
   asPercent,
   askPercentGreater,

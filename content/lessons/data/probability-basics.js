@@ -12,7 +12,7 @@ import {
   sum,
   t,
 } from '../../kit/index.js';
-import { gatherSteps } from '../shared/linear-equation-steps.js';
+import { gatherSteps } from '../shared/linearEquationSteps.js';
 import {
   chance,
   drawTwoWay,
@@ -22,7 +22,7 @@ import {
   tableWithTotals,
   wantedOverAll,
   wantedOverUnwanted,
-} from '../shared/two-way-tables.js';
+} from '../shared/twoWayTables.js';
 
 export const needs = ['equivalent-fractions', 'ratios-and-proportions', 'multi-step-equations'];
 

@@ -12,7 +12,7 @@ import {
   t,
   valueOf,
 } from '../../kit/index.js';
-import { areDistinct, areWhole } from '../shared/linear-equation-steps.js';
+import { areDistinct, areWhole } from '../shared/linearEquationSteps.js';
 
 export const needs = ['ratios-and-proportions', 'multiplying-fractions', 'powers-and-roots'];
 

@@ -19,8 +19,8 @@ import {
   areWhole,
   gatherSteps,
   openParentheses,
-} from '../shared/linear-equation-steps.js';
-import { tableOfValues } from '../shared/linear-functions.js';
+} from '../shared/linearEquationSteps.js';
+import { tableOfValues } from '../shared/linearFunctions.js';
 
 export const needs = ['equivalent-fractions', 'multiplying-fractions', 'multi-step-equations'];
 

@@ -18,7 +18,7 @@ import {
   t,
   valueOf,
 } from '../../kit/index.js';
-import { lineOf, lineThrough, slopeStep, tableOfValues } from '../shared/linear-functions.js';
+import { lineOf, lineThrough, slopeStep, tableOfValues } from '../shared/linearFunctions.js';
 import {
   askBestModel,
   dotsAt,

@@ -11,8 +11,8 @@ import {
   t,
   ask,
 } from '../../kit/index.js';
-import { areDistinct, areWhole } from '../shared/linear-equation-steps.js';
-import { graphThrough } from '../shared/linear-functions.js';
+import { areDistinct, areWhole } from '../shared/linearEquationSteps.js';
+import { graphThrough } from '../shared/linearFunctions.js';
 
 export const needs = ['ratios-and-proportions', 'rates-and-density', 'powers-and-roots'];
 

@@ -29,7 +29,7 @@ import {
   standardForm,
   tracesCircle,
 } from '../shared/circles.js';
-import { gatherSteps } from '../shared/linear-equation-steps.js';
+import { gatherSteps } from '../shared/linearEquationSteps.js';
 import { forgetsRoot, hypotenuseLines, skipsSquares } from '../shared/rightTriangles.js';
 import { diameterAsRadius, radiusNotSquared } from '../shared/solids.js';
 

@@ -17,7 +17,7 @@ import {
   valueOf,
 } from '../../kit/index.js';
 import { askLength, degrees, isLength, measuresOf, withCopy } from '../shared/angleFacts.js';
-import { undoSteps } from '../shared/linear-equation-steps.js';
+import { undoSteps } from '../shared/linearEquationSteps.js';
 import {
   drawTriple,
   findHypotenuse,

@@ -1,5 +1,5 @@
 import { equivalent, math, near, poly, sum, t, terms, valueOf } from '../../kit/index.js';
-import { say as sayOfEquations } from './nonlinear-equations.js';
+import { say as sayOfEquations } from './nonlinearEquations.js';
 
 const { expand, factorPair, takeOut } = sayOfEquations;
 

@@ -1,5 +1,5 @@
 import { frac, list, mean, point, round, row, sum, t } from '../../kit/index.js';
-import { functionOf } from './linear-functions.js';
+import { functionOf } from './linearFunctions.js';
 
 const [COLUMNS, ROWS] = [8, 12];
 

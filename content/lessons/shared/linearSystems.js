@@ -11,7 +11,7 @@ import {
   terms,
   valueOf,
 } from '../../kit/index.js';
-import { undoSteps } from './linear-equation-steps.js';
+import { undoSteps } from './linearEquationSteps.js';
 
 export const say = {
   solutionIs: (pair = '(x, y)') => t`The solution to the given system of equations is \(${pair}\).`,
