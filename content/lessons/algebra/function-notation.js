@@ -68,7 +68,7 @@ export const worked = {
       figure: ticketTable([[11, math`?`]], [{ row: 2, column: 0 }]),
     },
     {
-      math: math`f(11) = \changed{38}`,
+      math: math`f(11) = 33 + 5 = \changed{38}`,
       caption: t`You win 38 tickets. On the graph of \(f\), this is the point \((11, 38)\): input across, output up. All its points lie on one line, so \(f\) is called linear.`,
       figure: ticketTable([[11, 38]], [{ row: 2, column: 1 }]),
     },

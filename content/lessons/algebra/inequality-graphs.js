@@ -93,7 +93,7 @@ export const worked = {
       figure: quizGraph({ points: [{ at: [5, 4], coordinates: true, open: true }] }),
     },
     {
-      caption: t`Keep the 4 wrong answers, and change the number of right ones.`,
+      caption: t`Keep the 4 wrong answers. Find the fewest right ones that get you to the final.`,
       figure: quizGraph({
         points: [{ at: ['n', 4], coordinates: true }],
         sliders: [{ name: 'n', range: [1, 8], start: 2, label: t`Right answers` }],

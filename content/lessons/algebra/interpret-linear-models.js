@@ -25,7 +25,7 @@ import { functionOf, graphThrough, lineThrough } from '../shared/linearFunctions
 export const needs = ['linear-models', 'function-notation'];
 
 export const story = {
-  text: t`You are on a train to visit a friend. A travel app models the trip with \(y = 90 - 2x\). Here
+  text: t`You are taking a train to visit a friend. A travel app models the trip with \(y = 90 - 2x\). Here
     \(x\) is the minutes since you left, and \(y\) is the kilometers still to go. What do the 90
     and the 2 tell you? When should your friend be at the station?`,
   picture: {
