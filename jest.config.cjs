@@ -6,7 +6,10 @@ const projectFor = (platform) => ({
   roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/test', '<rootDir>/dev/platform'],
   testMatch: ['**/*.test.js', '**/*.test.jsx'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.js'],
-  transformIgnorePatterns,
+  // make-plural ships only ES modules.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(make-plural|'),
+  ),
 });
 
 module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 60_000 };

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 
+import { WritingRoot } from '@/Components/Common';
 import { Trouble } from '@/Components/Navigation/Trouble';
 import { PurchaseGate } from '@/Components/Profile/PurchaseGate';
 import { useBundledFonts } from '@/hooks/useBundledFonts';
@@ -29,20 +30,22 @@ export function App({ platform }) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="dark" />
-        {error ? (
-          <Trouble
-            reason={error.code === 'newerDatabase' ? error.code : 'launch'}
-            onRetry={retry}
-          />
-        ) : (
-          <ServicesContext value={services}>
-            <QueryClientProvider client={queryClient}>
-              <PurchaseGate>
-                <RootNavigator />
-              </PurchaseGate>
-            </QueryClientProvider>
-          </ServicesContext>
-        )}
+        <WritingRoot>
+          {error ? (
+            <Trouble
+              reason={error.code === 'newerDatabase' ? error.code : 'launch'}
+              onRetry={retry}
+            />
+          ) : (
+            <ServicesContext value={services}>
+              <QueryClientProvider client={queryClient}>
+                <PurchaseGate>
+                  <RootNavigator />
+                </PurchaseGate>
+              </QueryClientProvider>
+            </ServicesContext>
+          )}
+        </WritingRoot>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

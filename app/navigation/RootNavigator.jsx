@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
 
+import { useWriting } from '@/Components/Common';
 import { DownloadOffer } from '@/Components/Download/DownloadOffer';
 import { guardScreen } from '@/Components/Navigation/ScreenGuard';
 import { Celebrations } from '@/Components/Rewards/Celebrations';
@@ -36,6 +37,7 @@ const resuming = (session) => ({
 });
 
 export function RootNavigator() {
+  const { direction } = useWriting();
   const hasProfile = useProfile(Boolean);
   const hasCourse = usePackState((state) => state.complete);
   const [isNewStudent, setIsNewStudent] = useState(false);
@@ -50,6 +52,7 @@ export function RootNavigator() {
     <NavigationContainer
       key={hasProfile}
       theme={theme}
+      direction={direction}
       initialState={activeTest ? resuming(activeTest) : undefined}
       documentTitle={{ enabled: false }}
     >

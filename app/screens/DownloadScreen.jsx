@@ -1,16 +1,36 @@
-import { Card, EmptyState, Screen, ScreenBody, ScreenFooter } from '@/Components/Common';
+import {
+  Card,
+  EmptyState,
+  Header,
+  Notice,
+  Screen,
+  ScreenBody,
+  ScreenFooter,
+} from '@/Components/Common';
 import { DownloadButtons } from '@/Components/Download/DownloadButtons';
 import { DownloadStatus } from '@/Components/Download/DownloadStatus';
+import { GlobeButton } from '@/Components/Language/GlobeButton';
 import { usePackDownload } from '@/hooks/usePackDownload';
 import { useTranslation } from '@/i18n';
 
 export function DownloadScreen({ navigation }) {
   const { t, language } = useTranslation();
-  const goToLearn = () => navigation.replace('Tabs');
-  const download = usePackDownload(language, goToLearn);
-
   return (
     <Screen>
+      <Header title={t('common.appName')}>
+        <GlobeButton firstRun />
+      </Header>
+      <FirstDownload key={language} onDone={() => navigation.replace('Tabs')} />
+    </Screen>
+  );
+}
+
+function FirstDownload({ onDone }) {
+  const { t, language } = useTranslation();
+  const download = usePackDownload(language, onDone);
+
+  return (
+    <>
       <ScreenBody>
         <EmptyState
           icon="cloud-download"
@@ -20,10 +40,11 @@ export function DownloadScreen({ navigation }) {
         <Card>
           <DownloadStatus download={download} />
         </Card>
+        {download.language !== language && <Notice tone="cream" text={t('language.pack.none')} />}
       </ScreenBody>
       <ScreenFooter>
-        <DownloadButtons download={download} onLater={goToLearn} />
+        <DownloadButtons download={download} onLater={onDone} />
       </ScreenFooter>
-    </Screen>
+    </>
   );
 }

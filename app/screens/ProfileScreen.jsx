@@ -3,14 +3,14 @@ import { DeletionNotice } from '@/Components/Backup/DeletionNotice';
 import { Card, Section } from '@/Components/Common';
 import { TabScreen } from '@/Components/Navigation/TabScreen';
 import { About } from '@/Components/Profile/About';
-import { CourseCard } from '@/Components/Profile/CourseCard';
+import { CourseCards } from '@/Components/Profile/CourseCards';
 import { DeleteAccount } from '@/Components/Profile/DeleteAccount';
 import { StatusRow } from '@/Components/Profile/StatusRow';
 import { useProfile } from '@/hooks/useProfile';
 import { useTranslation } from '@/i18n';
 
 export function ProfileScreen() {
-  const { t, language, formatDate } = useTranslation();
+  const { t, formatDate } = useTranslation();
   const profile = useProfile();
   // After a delete, until Welcome takes over.
   if (!profile) return null;
@@ -32,7 +32,7 @@ export function ProfileScreen() {
         <BackupCard profile={profile} />
       </Section>
       <Section title={t('profile.course.title')}>
-        <CourseCard language={language} />
+        <CourseCards />
       </Section>
       <About />
       <DeleteAccount profile={profile} />

@@ -1,3 +1,4 @@
+import { scriptGroupOf } from '../theme/index.js';
 import { splitParagraphs, splitProse, splitWords } from '../typeset/splitProse.js';
 
 import { textWidth } from './textWidth.js';
@@ -5,6 +6,7 @@ import { textWidth } from './textWidth.js';
 // A line of words, in ems above and below its baseline.
 const TEXT_ASCENT = 1.04;
 const TEXT_DESCENT = 0.24;
+const TALL_SCRIPT_MARKS = 0.16;
 const FORMULA_AIR = 1;
 
 const sum = (values) => values.reduce((total, value) => total + value, 0);
@@ -22,7 +24,9 @@ export function createMeasure(typeset) {
     const formula = tex && typeset(tex, { display: false });
     if (!formula) {
       const width = textWidth(text, bold) * size;
-      return { text, width, ascent: TEXT_ASCENT * size, descent: TEXT_DESCENT * size };
+      const marks = scriptGroupOf(text)?.name === 'tall' ? TALL_SCRIPT_MARKS : 0;
+      const [ascent, descent] = [TEXT_ASCENT, TEXT_DESCENT].map((ems) => (ems + marks) * size);
+      return { text, width, ascent, descent };
     }
     return {
       formula,

@@ -44,5 +44,5 @@ export function formatTick(value, largest = Math.abs(value)) {
 /** Many languages read a comma as a decimal point, so there a lone number is grouped by spaces. */
 export function regrouped(prose, language) {
   if (language === 'en' || !GROUPED_NUMBER.test(prose)) return prose;
-  return prose.replace(/\{,\}|,/g, (comma) => (comma === ',' ? '\u00a0' : '\\,'));
+  return prose.replace(/\{,\}|,/g, (comma) => (comma === ',' ? '\u202f' : '\\,'));
 }

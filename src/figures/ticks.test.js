@@ -8,7 +8,7 @@ test('ticks are printed with no binary noise, a true minus, and no comma in a ye
 
 test.each([
   ['12,500', 'en', '12,500'],
-  ['−1,012,500.5', 'fr', '−1\u00a0012\u00a0500.5'],
+  ['−1,012,500.5', 'fr', '−1\u202f012\u202f500.5'],
   ['\\(12{,}500\\)', 'fr', '\\(12\\,500\\)'],
   ['\\((1,200)\\)', 'fr', '\\((1,200)\\)'],
 ])('%s in %s is shown as %s', (prose, language, shown) => {

@@ -11,9 +11,18 @@ export function useCourse() {
   return usePackState((state) => state.course);
 }
 
-/** A question that is on screen outlives a pack update that finishes behind it. */
-export function useQuestion(questionId) {
+/** What is on screen outlives an update or a switch to a pack that lacks it. */
+function useFromCourse(read) {
   const course = useCourse();
   const [firstCourse] = useState(course);
-  return course.question(questionId) ?? firstCourse.question(questionId);
+  return read(course) ?? read(firstCourse);
+}
+
+export const useLesson = (lessonId) => useFromCourse((course) => course.lesson(lessonId));
+
+export const useQuestion = (questionId, { inEnglish } = {}) =>
+  useFromCourse((course) => (inEnglish ? course.english : course).question(questionId));
+
+export function useTestsInEnglish() {
+  return useStore(useServices().language.store, (state) => state.testsInEnglish);
 }

@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { createServices } from '@/services/createServices';
+import { showDeviceLanguage } from '@/services/languageService';
 import { useCalculatorStore } from '@/stores/useCalculatorStore';
 
 import { profileQuery } from './useProfile';
@@ -31,7 +32,10 @@ export function useLaunch(platform) {
   const [tries, setTries] = useState(0);
 
   useEffect(() => {
-    launch(platform).then(setOutcome, (error) => setOutcome({ error }));
+    launch(platform).then(setOutcome, async (error) => {
+      await showDeviceLanguage(platform).catch(() => {});
+      setOutcome({ error });
+    });
   }, [platform, tries]);
 
   return { ...outcome, retry: () => setTries(tries + 1) };

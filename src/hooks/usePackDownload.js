@@ -14,14 +14,18 @@ export function usePackDownload(language, onDownloaded) {
     staleTime: 0,
   });
   const download = useAction(() => packs.download(language), onDownloaded);
-  const ownTransfer = transfer?.language === language ? transfer : null;
+  const packLanguage = latest.data?.language ?? language;
+  const ownTransfer = transfer?.language === packLanguage ? transfer : null;
 
   return {
+    /** English, once the server has said that the course is not in the language asked for. */
+    language: packLanguage,
     latest: latest.data,
     checkLatest: latest.refetch,
     sizeBytes: ownTransfer?.sizeBytes ?? latest.data?.sizeBytes,
     downloadedBytes: ownTransfer?.downloadedBytes,
-    downloading: download.pending,
+    // The download may have been started on another screen.
+    downloading: download.pending || Boolean(ownTransfer),
     error: download.pending ? null : (download.error ?? latest.error),
     start: () => download.run(),
   };

@@ -13,7 +13,7 @@ function nextStepFor({ installed, unfinished, latest }) {
 
 /** What the device holds of one language's pack, set against what the server offers. */
 export function usePackManager(language) {
-  const { packs, transfer } = usePackState();
+  const packs = usePackState((state) => state.packs);
   const download = usePackDownload(language);
   const { latest, checkLatest } = download;
   // A tab stays mounted for days, so each visit looks for an update.
@@ -30,8 +30,6 @@ export function usePackManager(language) {
     nextStep: nextStepFor({ installed, unfinished, latest }),
     download: {
       ...download,
-      // The download may have been started on another screen.
-      downloading: download.downloading || transfer?.language === language,
       sizeBytes: download.sizeBytes ?? unfinished?.sizeBytes,
       downloadedBytes: download.downloadedBytes ?? unfinished?.downloadedBytes,
     },

@@ -1,12 +1,13 @@
 import { create } from 'zustand';
 
+import { ENGLISH } from './languages';
+import { englishStrings } from './loadStrings';
 import { createTranslator } from './translator';
 
 /** `const { t, formatNumber } = useTranslation()`; components redraw when the language changes. */
-export const useTranslation = create(() => createTranslator('en'));
+export const useTranslation = create(() => createTranslator(ENGLISH, { en: englishStrings }));
 
-export function showLanguage(language) {
-  if (language !== useTranslation.getState().language) {
-    useTranslation.setState(createTranslator(language));
-  }
+export function showLanguage(language, strings) {
+  if (language === useTranslation.getState().language) return;
+  useTranslation.setState(createTranslator(language, { en: englishStrings, [language]: strings }));
 }

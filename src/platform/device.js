@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { fetch } from 'expo/fetch';
 
@@ -14,6 +15,7 @@ export const device = {
   appVersion: Constants.expoConfig.version,
   openDatabase: () => openDatabaseAsync('gentle-slope.db'),
   settings: AsyncStorage,
+  languages: () => getLocales().map(({ languageTag }) => languageTag),
   fetch,
   // Backups need to see their progress, which axios reports for uploads only over XMLHttpRequest.
   transferAdapter: 'xhr',

@@ -2,6 +2,7 @@ import { openDatabase } from '@/db/database';
 
 import { createApiClient } from './api/apiClient';
 import { openAccountServices } from './backup/openAccountServices';
+import { openLanguageService } from './languageService';
 import { createLedger } from './ledger';
 import { createLessonService } from './lessonService';
 import { createPackService } from './packs/packService';
@@ -16,14 +17,17 @@ export async function createServices(platform) {
   const db = await openDatabase(await platform.openDatabase());
   const client = createApiClient(platform);
   const packs = createPackService({ db, platform, client });
-  await packs.openInstalled();
-
   const ledger = createLedger({ platform, packs });
   const account = await openAccountServices({ db, platform, client, packs, ledger });
   const shared = { db, platform, client, packs, ledger, backup: account.backup };
+  const language = await openLanguageService(shared);
+  account.onProgressReplaced(language.reload);
+
   const tests = createTestService(shared);
   await tests.reload();
   account.onProgressReplaced(tests.reload);
+  // A test may have kept the course on the only pack that holds its questions.
+  tests.store.subscribe((now, before) => before.session && !now.session && packs.releaseTest());
 
   return {
     now: platform.now,
@@ -35,6 +39,7 @@ export async function createServices(platform) {
     purchases: platform.purchases,
     packs,
     ...account,
+    language,
     profile: createProfileService(shared),
     lessons: createLessonService(shared),
     practice: createPracticeService(shared),

@@ -1,8 +1,8 @@
-import { createTranslator } from '../i18n/translator';
+import { useTranslation } from '../i18n';
 import { speakMath } from './speech';
 import { typeset } from './typeset';
 
-const { t } = createTranslator('en');
+const { t } = useTranslation.getState();
 const say = (phrase, values) => t(`math.${phrase}`, values);
 const tex = String.raw;
 

@@ -27,6 +27,7 @@ export async function createTestPhone(overrides) {
       fetch: host.fetch,
       files: createMemoryFiles(),
       settings: createMemorySettings(),
+      languages: () => ['en-US'],
       tokens: createMemoryTokens(),
       transferAdapter: 'fetch',
       network: { isOffline: async () => false, onReconnect: () => () => {} },

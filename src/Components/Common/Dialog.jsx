@@ -3,30 +3,33 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react
 import { OUTLINE, colors, lips, radii, space } from '@/theme';
 
 import { AppText } from './AppText';
+import { WritingRoot } from './Direction';
 import { IconTile } from './IconTile';
 
 /** The one dialog. It is open while mounted; children are its fields and buttons. */
 export function Dialog({ icon, tone = 'accent', title, message, onClose, children }) {
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centered}>
-          <View style={styles.dialog}>
-            <View style={styles.heading}>
-              {icon && <IconTile round icon={icon} tone={tone} size={64} />}
-              <AppText role="heading" variant="section" centered>
-                {title}
-              </AppText>
-              {message ? (
-                <AppText color={colors.softInk} centered>
-                  {message}
+      <WritingRoot>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centered}>
+            <View style={styles.dialog}>
+              <View style={styles.heading}>
+                {icon && <IconTile round icon={icon} tone={tone} size={64} />}
+                <AppText role="heading" variant="section" centered>
+                  {title}
                 </AppText>
-              ) : null}
+                {message ? (
+                  <AppText color={colors.softInk} centered>
+                    {message}
+                  </AppText>
+                ) : null}
+              </View>
+              {children}
             </View>
-            {children}
-          </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </WritingRoot>
     </Modal>
   );
 }

@@ -4,38 +4,44 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
 import { colors, column, radii, space } from '@/theme';
 
+import { WritingRoot } from './Direction';
 import { Header } from './Header';
 import { IconButton } from './IconButton';
 import { ScreenBody } from './Screen';
 
-/** A scrolling panel over the foot of the screen. It is open while mounted. */
-export function Sheet({ title, onClose, children }) {
+/**
+ * A scrolling panel over the foot of the screen. It is open while mounted.
+ * A `tall` one keeps its height as its content changes.
+ */
+export function Sheet({ title, tall, onClose, children }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
 
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={[styles.outside, { minHeight: top + space.section }]}
-        />
-        <View style={styles.sheet}>
-          <Header title={title}>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </Header>
-          <ScreenBody>{children}</ScreenBody>
-        </View>
-      </KeyboardAvoidingView>
+      <WritingRoot>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={[!tall && styles.grown, { minHeight: top + space.section }]}
+          />
+          <View style={[styles.sheet, tall && styles.grown]}>
+            <Header title={title}>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </Header>
+            <ScreenBody>{children}</ScreenBody>
+          </View>
+        </KeyboardAvoidingView>
+      </WritingRoot>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  outside: { flexGrow: 1 },
+  grown: { flexGrow: 1 },
   sheet: {
     ...column,
     flexShrink: 1,

@@ -6,7 +6,7 @@ import { useTranslation } from '@/i18n';
 import { MIN_TARGET, OUTLINE, colors, radii, space } from '@/theme';
 
 import { IconButton } from './IconButton';
-import { LeftToRight } from './LeftToRight';
+import { LeftToRight } from './Direction';
 
 const THUMB = 26;
 const RAIL = 8;

@@ -15,6 +15,7 @@ import {
   SegmentedControl,
 } from '@/Components/Common';
 import { GlobeButton } from '@/Components/Language/GlobeButton';
+import { TestLanguage } from '@/Components/Language/TestLanguage';
 import { SaveFailure } from '@/Components/Study/SaveFailure';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
@@ -66,6 +67,7 @@ export function TestIntro({ kind }) {
             {t('exam.start.timeHelp')}
           </AppText>
         </View>
+        <TestLanguage />
         <Card>
           {Object.entries(RULE_ICONS).map(([rule, icon]) => (
             <View key={rule} style={styles.rule}>

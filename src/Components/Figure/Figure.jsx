@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FigureBoundary } from './FigureBoundary';
 import { figureViews } from './figureViews';
+import { FigureWords } from './FigureWords';
 import { useMeasure } from './useMeasure';
 
 const WIDTH_WHILE_HIDDEN = 256;
@@ -34,6 +35,7 @@ export const Figure = memo(function Figure({ figure, compact = false, style }) {
           <FigureOfKind figure={figure} width={width} compact={compact} measure={measure} />
         </FigureBoundary>
       )}
+      <FigureWords figure={figure} />
     </View>
   );
 });

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 
+import { LeftToRight } from '@/Components/Common';
 import { Prose, useSpoken } from '@/Components/Math';
 import { RULE, layoutTable } from '@/figures/table/layout';
 import { regrouped } from '@/figures/ticks';
@@ -34,6 +35,7 @@ function Cell({ cell, label, variant, style }) {
     >
       {cell.isPicked && <View style={styles.ring} />}
       <Prose
+        alone
         aria-hidden
         centered
         text={regrouped(cell.text, language)}
@@ -73,8 +75,8 @@ export function Table({ figure, width, compact, measure }) {
   );
 
   return (
-    <View style={styles.table}>
-      {figure.title && <Prose centered text={figure.title} variant="supportBold" />}
+    <LeftToRight style={styles.table}>
+      {figure.title && <Prose alone centered text={figure.title} variant="supportBold" />}
       {/* Large text or a long translation can outgrow the tightest fit. */}
       {overflow > 0 ? (
         <ScrollView horizontal persistentScrollbar style={{ width }}>
@@ -83,7 +85,7 @@ export function Table({ figure, width, compact, measure }) {
       ) : (
         grid
       )}
-    </View>
+    </LeftToRight>
   );
 }
 

@@ -1,28 +1,25 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
-import { IconButton, SegmentedControl, Sheet } from '@/Components/Common';
-import { showLanguage, useTranslation } from '@/i18n';
+import { IconButton } from '@/Components/Common';
+import { useTranslation } from '@/i18n';
 
-const LANGUAGES = [{ value: 'en', title: 'English' }];
+import { LanguageSheet } from './LanguageSheet';
 
-export function GlobeButton() {
-  const { t, language } = useTranslation();
-  const [open, setOpen] = useState(false);
-  const title = t('language.title');
-
-  function choose(tag) {
-    showLanguage(tag);
-    setOpen(false);
-  }
+/** `firstRun` leaves out the offer of a pack, which the Download screen is about to make. */
+export function GlobeButton({ firstRun }) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  const close = useCallback(() => setOpen(false), []);
 
   return (
     <>
-      <IconButton icon="globe-outline" label={title} onPress={() => setOpen(true)} />
-      {open && (
-        <Sheet title={title} onClose={() => setOpen(false)}>
-          <SegmentedControl label={title} options={LANGUAGES} value={language} onChange={choose} />
-        </Sheet>
-      )}
+      <IconButton
+        testID="globe"
+        icon="globe-outline"
+        label={t('language.title')}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <LanguageSheet offersPack={!firstRun} onClose={close} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { useMirror } from '@/Components/Common';
 import { MAX_COLUMN_WIDTH, colors, space } from '@/theme';
 
 import { LessonStop, STOP_WIDTH } from './LessonStop';
@@ -14,15 +15,18 @@ export function useRowHeight() {
 /** A ribbon that swings from side to side through one skill's `stops`. */
 export function LessonPath({ stops, onOpen }) {
   const rowHeight = useRowHeight();
+  const mirror = useMirror();
   const width = Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH) - 2 * space.lg;
   const ribbon = ribbonThrough(stops.length, width, rowHeight);
 
   return (
     <View>
-      <Svg aria-hidden width={width} height={stops.length * rowHeight} style={styles.ribbon}>
-        <Path d={ribbon} fill="none" stroke={colors.cream3} strokeWidth={18} />
-        <Path d={ribbon} fill="none" stroke={colors.cream4} strokeWidth={8} />
-      </Svg>
+      <View aria-hidden style={[styles.ribbon, mirror]}>
+        <Svg width={width} height={stops.length * rowHeight}>
+          <Path d={ribbon} fill="none" stroke={colors.cream3} strokeWidth={18} />
+          <Path d={ribbon} fill="none" stroke={colors.cream4} strokeWidth={8} />
+        </Svg>
+      </View>
       {stops.map((stop, index) => (
         <View key={stop.id} style={[styles.row, { height: rowHeight }]}>
           <LessonStop stop={stop} atEnd={index % 2 === 1} onPress={() => onOpen(stop.id)} />

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { EnglishHelp } from '@/Components/Language/EnglishHelp';
 import { SaveFailure } from '@/Components/Study/SaveFailure';
 import { StudyHeader } from '@/Components/Study/StudyHeader';
 import { StudyQuestion } from '@/Components/Study/StudyQuestion';
 import { StudyScreen } from '@/Components/Study/StudyScreen';
 import { WorkedExample } from '@/Components/Worked';
 import { useAction } from '@/hooks/useAction';
-import { useCourse, useQuestion } from '@/hooks/useCourse';
+import { useLesson, useQuestion } from '@/hooks/useCourse';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
 import { LESSON_STEPS, STEP, runShare } from '@/rules/lessonSteps';
@@ -27,7 +28,7 @@ export function LessonPlayer({ opened: { attempts, run: openedRun } }) {
   const [placeUnsaved, setPlaceUnsaved] = useState(false);
   const finish = useAction(() => lessons.finish(run));
   const { stepIndex, workedIndex, questionIndex, questionIds } = run;
-  const lesson = useCourse().lesson(run.lessonId);
+  const lesson = useLesson(run.lessonId);
   const question = useQuestion(questionIds[questionIndex]);
   const title = t(`course.lessons.${lesson.id}`);
 
@@ -57,34 +58,36 @@ export function LessonPlayer({ opened: { attempts, run: openedRun } }) {
         withTools={stepIndex === STEP.practice}
       />
       {placeUnsaved && <SaveFailure style={styles.failure} />}
-      {stepIndex === STEP.story && (
-        <StoryStep
-          lesson={lesson}
-          title={title}
-          onDone={() => moveTo({ stepIndex: STEP.worked })}
-        />
-      )}
-      {stepIndex === STEP.worked && (
-        <WorkedExample
-          steps={lesson.worked}
-          index={Math.min(workedIndex, lesson.worked.length - 1)}
-          onIndexChange={(index) => moveTo({ workedIndex: index })}
-          onBack={() => moveTo({ stepIndex: STEP.story })}
-          onDone={() => moveTo({ stepIndex: STEP.practice })}
-          onOpenCalculator={openCalculator}
-        />
-      )}
-      {stepIndex === STEP.practice && (
-        <StudyQuestion
-          key={question.id}
-          question={question}
-          savedAnswer={attempts.find(({ questionId }) => questionId === question.id)}
-          save={(answer) => lessons.answer(run, answer)}
-          rightReward={t('rewards.xpGain', { xp: XP.lessonAnswer })}
-          onDone={leaveQuestion}
-        />
-      )}
-      {stepIndex === STEP.review && <ReviewStep points={lesson.review} finish={finish} />}
+      <EnglishHelp lesson={lesson}>
+        {stepIndex === STEP.story && (
+          <StoryStep
+            lesson={lesson}
+            title={title}
+            onDone={() => moveTo({ stepIndex: STEP.worked })}
+          />
+        )}
+        {stepIndex === STEP.worked && (
+          <WorkedExample
+            steps={lesson.worked}
+            index={Math.min(workedIndex, lesson.worked.length - 1)}
+            onIndexChange={(index) => moveTo({ workedIndex: index })}
+            onBack={() => moveTo({ stepIndex: STEP.story })}
+            onDone={() => moveTo({ stepIndex: STEP.practice })}
+            onOpenCalculator={openCalculator}
+          />
+        )}
+        {stepIndex === STEP.practice && (
+          <StudyQuestion
+            key={question.id}
+            question={question}
+            savedAnswer={attempts.find(({ questionId }) => questionId === question.id)}
+            save={(answer) => lessons.answer(run, answer)}
+            rightReward={t('rewards.xpGain', { xp: XP.lessonAnswer })}
+            onDone={leaveQuestion}
+          />
+        )}
+        {stepIndex === STEP.review && <ReviewStep points={lesson.review} finish={finish} />}
+      </EnglishHelp>
     </StudyScreen>
   );
 }

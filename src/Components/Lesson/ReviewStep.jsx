@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, Card, Icon, ScreenBody, ScreenFooter } from '@/Components/Common';
+import { LanguageTools } from '@/Components/Language/LanguageTools';
 import { Prose } from '@/Components/Math';
 import { SaveFailure } from '@/Components/Study/SaveFailure';
 import { useTranslation } from '@/i18n';
@@ -31,6 +32,7 @@ export function ReviewStep({ points, finish }) {
             </View>
           </Card>
         ))}
+        <LanguageTools />
       </ScreenBody>
       <ScreenFooter>
         {finish.error && <SaveFailure />}

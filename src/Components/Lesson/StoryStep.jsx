@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, ScreenBody, ScreenFooter } from '@/Components/Common';
 import { Figure } from '@/Components/Figure';
+import { LanguageTools } from '@/Components/Language/LanguageTools';
 import { Prose } from '@/Components/Math';
 import { useOpenLesson } from '@/hooks/useWithCourse';
 import { useTranslation } from '@/i18n';
@@ -19,6 +20,7 @@ export function StoryStep({ lesson, title, onDone }) {
         </AppText>
         <Figure figure={lesson.story.picture} />
         <Prose text={lesson.story.text} variant="prompt" />
+        <LanguageTools />
         {lesson.needs.length > 0 && (
           <View style={styles.needs}>
             <AppText variant="eyebrow" color={colors.softInk}>

@@ -1,8 +1,12 @@
-import { StyleSheet, Text, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 
-import { textStyles } from '@/theme';
+import { Direction, variantStyle } from '@/Components/Common';
+import { directionOfText } from '@/i18n/bidi';
+import { textStyleFor } from '@/theme';
+import { splitRightToLeftWords } from '@/typeset/rightToLeftWords';
 import { splitWords } from '@/typeset/splitProse';
 
+import { LeftToRightRun } from './LeftToRightRun';
 import { MathWord } from './MathWord';
 import { useSpoken } from './spoken';
 import { useTypesetter } from './typesetter';
@@ -18,12 +22,22 @@ export function MathParagraph({ text, variant, color, bold, centered, style, ...
   const typesetter = useTypesetter();
   const spoken = useSpoken();
   const { width, fontScale } = useWindowDimensions();
-  const textStyle = [variants[variant], { color }];
-  const { fontSize, lineHeight } = textStyles[variant];
+  const textStyle = [variantStyle(variant, text), { color }];
+  const { fontSize, lineHeight } = textStyleFor(variant, text);
   const ascent = Math.floor((lineHeight / 2 + BASELINE_BELOW_MIDDLE * fontSize) * fontScale);
   const setting = { em: fontSize * fontScale, ascent, color, bold, textStyle };
 
-  const words = splitWords(text).map(({ before, tex, after }, index, all) => {
+  const direction = directionOfText(text);
+  const words = direction === 'rtl' ? splitRightToLeftWords(text) : splitWords(text);
+
+  function renderWord({ before, tex, run, after }, index, all) {
+    if (run) {
+      return (
+        <LeftToRightRun key={index} before={before} after={after} textStyle={textStyle}>
+          {run.map(renderWord)}
+        </LeftToRightRun>
+      );
+    }
     const formula = tex && typesetter?.tryTypeset(tex);
     if (!formula) {
       return (
@@ -35,22 +49,21 @@ export function MathParagraph({ text, variant, color, bold, centered, style, ...
     // The key makes a formula measure its room again whenever that may have changed.
     const key = [index, tex, width, fontScale].join();
     return <MathWord key={key} before={before} formula={formula} after={after} {...setting} />;
-  });
+  }
 
   return (
-    <View
+    <Direction
+      direction={direction}
       accessible
       role="group"
       aria-label={spoken(text)}
       style={[styles.words, centered && styles.centered, !typesetter && styles.waiting, style]}
       {...props}
     >
-      {words}
-    </View>
+      {words.map(renderWord)}
+    </Direction>
   );
 }
-
-const variants = StyleSheet.create(textStyles);
 
 const styles = StyleSheet.create({
   words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', maxWidth: '100%' },

@@ -1,7 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/Components/Common';
+import { AppText, LeftToRight, useWriting } from '@/Components/Common';
+import { EnglishNote } from '@/Components/Language/EnglishNote';
+import { useEnglishHelp } from '@/Components/Language/useEnglishHelp';
+import { isLatinSentence } from '@/i18n/bidi';
 import { colors, fonts, space, textStyles } from '@/theme';
 import { displayedTex, hasMath, splitParagraphs } from '@/typeset/splitProse';
 
@@ -13,15 +16,24 @@ const MEDIUM_FONTS = [fonts.body, fonts.headingMedium];
 /**
  * Text with math in `\(…\)`, and a paragraph to each line. A paragraph that is only a formula is
  * displayed: centred among other paragraphs, and aligned like text when it is all there is.
+ * Its English follows it while the student has that switched on, unless it is set `alone`.
  */
-export const Prose = memo(function Prose({
-  text,
-  variant = 'body',
-  color = colors.ink,
-  centered,
-  style,
-  ...props
-}) {
+export const Prose = memo(function Prose({ alone, style, ...props }) {
+  const english = useEnglishHelp().shownEnglish.get(props.text);
+  if (alone || !english) return <Paragraphs style={style} {...props} />;
+
+  const variant = props.variant === 'prompt' ? 'body' : 'support';
+  return (
+    <View style={style}>
+      <Paragraphs {...props} />
+      <EnglishNote>
+        <Paragraphs text={english} variant={variant} color={colors.softInk} />
+      </EnglishNote>
+    </View>
+  );
+});
+
+function Paragraphs({ text, variant = 'body', color = colors.ink, centered, style, ...props }) {
   const paragraphs = splitParagraphs(text);
   const look = { variant, color };
 
@@ -42,9 +54,17 @@ export const Prose = memo(function Prose({
       ))}
     </View>
   );
-});
+}
 
 function Paragraph({ text, variant, style, ...props }) {
+  const { direction } = useWriting();
+  if (direction === 'rtl' && isLatinSentence(text)) {
+    return (
+      <LeftToRight style={style}>
+        <Paragraph text={text} variant={variant} {...props} />
+      </LeftToRight>
+    );
+  }
   if (!hasMath(text)) {
     return (
       <AppText variant={variant} style={style} {...props}>

@@ -23,6 +23,7 @@ export function About() {
       <Card>
         <AppText variant="label">{t('profile.about.version', { version: appVersion })}</AppText>
         <Remark>{t('profile.about.original')}</Remark>
+        <Remark>{t('language.modelTranslated')}</Remark>
         <Remark>{t('common.trademark')}</Remark>
       </Card>
       {readingPolicy && <PrivacySheet onClose={() => setReadingPolicy(false)} />}

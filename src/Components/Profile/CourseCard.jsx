@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card } from '@/Components/Common';
+import { Button, Card, Pill } from '@/Components/Common';
 import { DownloadStatus } from '@/Components/Download/DownloadStatus';
+import { usePackState } from '@/hooks/useCourse';
 import { usePackManager } from '@/hooks/usePackManager';
 import { useTranslation } from '@/i18n';
+import { ENGLISH, languageOf } from '@/i18n/languages';
 import { space } from '@/theme';
 
 import { Remark } from './Remark';
@@ -15,11 +17,13 @@ import { StatusRow } from './StatusRow';
 export function CourseCard({ language }) {
   const { t, formatBytes } = useTranslation();
   const { installed, unfinished, isLatest, nextStep, download } = usePackManager(language);
+  const hasOtherPack = usePackState((state) => state.complete);
   const [removing, setRemoving] = useState(false);
   const storedBytes = (installed?.sizeBytes ?? 0) + (unfinished?.downloadedBytes ?? 0);
 
   return (
-    <Card>
+    <Card testID={`pack:${language}`}>
+      <Pill icon="globe-outline" text={languageOf(language).ownName} style={styles.language} />
       {installed ? (
         <StatusRow
           icon="checkmark-circle"
@@ -34,9 +38,10 @@ export function CourseCard({ language }) {
         <StatusRow
           icon="cloud-download"
           title={t('profile.course.absent')}
-          detail={t('profile.course.absentDetail')}
+          detail={t(hasOtherPack ? 'language.pack.message' : 'profile.course.absentDetail')}
         />
       )}
+      {installed && language !== ENGLISH && <Remark>{t('language.pack.ready')}</Remark>}
       {isLatest && <Remark>{t('profile.course.upToDate')}</Remark>}
       {nextStep === 'update' && (
         <Remark>{t('profile.course.updateReady', { version: download.latest.version })}</Remark>
@@ -84,6 +89,7 @@ export function CourseCard({ language }) {
 }
 
 const styles = StyleSheet.create({
+  language: { alignSelf: 'flex-start' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   action: { flexGrow: 1 },
 });

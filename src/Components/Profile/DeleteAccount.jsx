@@ -4,6 +4,7 @@ import { Button, Dialog, Notice, TextField } from '@/Components/Common';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
+import { folded } from '@/i18n/typedText';
 
 export function DeleteAccount({ profile }) {
   const { t } = useTranslation();
@@ -23,12 +24,12 @@ export function DeleteAccount({ profile }) {
 }
 
 function DeleteDialog({ profile, onClose }) {
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
   const deletion = useAction(useServices().deletion.deleteEverything);
   const [typed, setTyped] = useState('');
   const [submitted, setSubmitted] = useState(false);
   const word = t('profile.delete.word');
-  const isConfirmed = typed.trim().localeCompare(word, language, { sensitivity: 'base' }) === 0;
+  const isConfirmed = folded(typed) === folded(word);
 
   function submit() {
     setSubmitted(true);

@@ -1,10 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, ScreenBody } from '@/Components/Common';
+import { Card, Direction, ScreenBody } from '@/Components/Common';
 import { Figure } from '@/Components/Figure';
+import { LanguageTools } from '@/Components/Language/LanguageTools';
 import { Prose } from '@/Components/Math';
 import { useCrowdedByCalculator } from '@/hooks/useRoom';
+import { directionOfText } from '@/i18n/bidi';
 import { radii, space } from '@/theme';
 
 import { ChoiceInput } from './ChoiceInput';
@@ -30,6 +32,7 @@ const Prompt = memo(function Prompt({ question }) {
     <Card tone="cream" style={styles.prompt}>
       {question.figure && <Figure figure={question.figure} />}
       <Prose text={question.prompt} variant="prompt" />
+      <LanguageTools />
     </Card>
   );
 });
@@ -53,7 +56,11 @@ export function QuestionView({ above, hints = [], submitted, children, ...inputP
         {hints.map((hint) => (
           <Hint key={hint} text={hint} onLayout={scrollIntoView} />
         ))}
-        {!docked && <Input {...inputProps} />}
+        {!docked && (
+          <Direction direction={directionOfText(question.prompt)}>
+            <Input {...inputProps} />
+          </Direction>
+        )}
         {children}
       </ScreenBody>
       {!revealed && (

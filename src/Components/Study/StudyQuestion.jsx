@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 
+import { EnglishHelp } from '@/Components/Language/EnglishHelp';
 import { PracticeQuestion } from '@/Components/Question';
 import { useServices } from '@/hooks/useServices';
 import { gradeResponse } from '@/rules/questionTypes';
@@ -44,14 +45,16 @@ export function StudyQuestion({ question, savedAnswer, save, rightReward, wrongE
   }
 
   return (
-    <PracticeQuestion
-      question={question}
-      checkedResponse={answer?.response}
-      onCheck={check}
-      onContinue={goOn}
-      reward={answer?.correct ? rightReward : undefined}
-      extras={answer?.correct === false ? wrongExtras : undefined}
-      notice={failed && <SaveFailure onRetry={retry} />}
-    />
+    <EnglishHelp question={question}>
+      <PracticeQuestion
+        question={question}
+        checkedResponse={answer?.response}
+        onCheck={check}
+        onContinue={goOn}
+        reward={answer?.correct ? rightReward : undefined}
+        extras={answer?.correct === false ? wrongExtras : undefined}
+        notice={failed && <SaveFailure onRetry={retry} />}
+      />
+    </EnglishHelp>
   );
 }

@@ -23,7 +23,7 @@ export function WelcomeBanner() {
           </AppText>
           <AppText color={colors.white}>{t('welcome.tagline')}</AppText>
         </View>
-        <GlobeButton />
+        <GlobeButton firstRun />
       </View>
       {height >= MIN_HEIGHT_FOR_HILLS ? <SlopeBanner /> : <View style={styles.underSheet} />}
     </LinearGradient>

@@ -1,6 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Button, Card } from '@/Components/Common';
+import { LanguageTools } from '@/Components/Language/LanguageTools';
 import { Prose } from '@/Components/Math';
 import { useTranslation } from '@/i18n';
 import { OUTLINE, colors, radii, space } from '@/theme';
@@ -16,9 +17,12 @@ export function StepCard({ steps, index, width, take, still, onOpenCalculator })
 
   return (
     <Card testID="worked-step" style={styles.card}>
-      <AppText variant="eyebrow" color={colors.rust}>
-        {t('worked.position', { step: index + 1, total: steps.length })}
-      </AppText>
+      <View style={styles.heading}>
+        <AppText variant="eyebrow" color={colors.rust} style={styles.position}>
+          {t('worked.position', { step: index + 1, total: steps.length })}
+        </AppText>
+        <LanguageTools />
+      </View>
       <Prose text={step.caption} />
       {step.math && (
         <StepMath
@@ -43,6 +47,8 @@ export function StepCard({ steps, index, width, take, still, onOpenCalculator })
 }
 
 const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  position: { flexGrow: 1 },
   card: {
     borderRadius: radii.prompt,
     paddingVertical: space.md,

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { LeftToRight } from '@/Components/Common';
 import { Prose, useSpoken, useTypesetter } from '@/Components/Math';
 import { space } from '@/theme';
 import { layOutStep } from '@/typeset/working';
@@ -32,9 +33,9 @@ export function StepMath({ previous, step, width, still }) {
 
   if (!after) return <Prose text={mathAsProse(step)} centered />;
   return (
-    <View accessible role="math" aria-label={spoken(mathAsProse(step))} style={styles.stage}>
+    <LeftToRight accessible role="math" aria-label={spoken(mathAsProse(step))} style={styles.stage}>
       <MovingLine before={before} after={after} still={still} />
-    </View>
+    </LeftToRight>
   );
 }
 

@@ -9,10 +9,12 @@ import {
   listPacks,
   savePack,
 } from '@/db/contentPacks';
+import { ENGLISH } from '@/i18n/languages';
 import { CodedError } from '@/utils/CodedError';
 import { createQueue } from '@/utils/queue';
 
 import { createPacksApi } from '../api/packsApi';
+import { bestFirst, holdsActiveTest, readIn } from './chooseCourse';
 import { fileNameOf, obtainPack } from './packFile';
 
 const isReady = (pack) => pack.status === 'ready';
@@ -24,6 +26,8 @@ export function createPackService({ db, platform, client }) {
     course: null,
     /** False while only the lessons that ship with the app are on the device. */
     complete: false,
+    /** True while a test needs questions that the chosen language's pack lacks. */
+    isHeldByTest: false,
     packs: [],
     /** The download under way, `{ language, downloadedBytes, sizeBytes }`, or null. */
     transfer: null,
@@ -31,6 +35,8 @@ export function createPackService({ db, platform, client }) {
   // Downloads and removals take turns, so one never sweeps away the file of another.
   const inTurn = createQueue();
   let isRemovingAll = false;
+  let shownLanguage = ENGLISH;
+  let opened = {};
 
   async function refreshPacks() {
     // After a kill, only the file knows how far its download came.
@@ -49,27 +55,49 @@ export function createPackService({ db, platform, client }) {
     await Promise.all(strays.map(files.remove));
   }
 
-  /** A file that no longer opens is dropped, so that the download is offered again. */
-  async function openOrForget(pack) {
-    try {
-      return openPack(await files.read(fileNameOf(pack)));
-    } catch {
-      await db.write((tx) => deletePacks(tx, pack.language));
-      await sweepFiles();
-      return null;
+  async function open(pack) {
+    return opened.sha256 === pack.sha256
+      ? opened.course
+      : openPack(await files.read(fileNameOf(pack)));
+  }
+
+  /** Runs in the database's queue, so no test starts meanwhile. Resolves to a pack that is broken. */
+  async function showBest(sql) {
+    const ready = bestFirst((await listPacks(sql)).filter(isReady), shownLanguage);
+    let chosen = null;
+    for (const pack of ready) {
+      const course = await open(pack).catch(() => null);
+      if (!course) return pack;
+      chosen = { sha256: pack.sha256, course };
+      if (pack === ready.at(-1) || (await holdsActiveTest(sql, course))) break;
     }
+    opened = chosen ?? { course: await openShippedLessons() };
+    const course = readIn(shownLanguage, opened.course);
+    const isHeldByTest = ready[0]?.language === shownLanguage && course.language !== shownLanguage;
+    store.setState({ course, complete: Boolean(chosen), isHeldByTest });
+    return null;
   }
 
+  /** A file that no longer opens is dropped, so that the download is offered again. */
   async function openInstalled() {
-    const pack = (await refreshPacks()).find(isReady);
-    const course = pack && (await openOrForget(pack));
-    store.setState({ course: course ?? (await openShippedLessons()), complete: Boolean(course) });
+    const broken = await db.read(showBest);
+    if (!broken) return;
+    await db.write((tx) => deletePacks(tx, broken.language));
+    await sweepFiles();
+    await openInstalled();
   }
 
-  const changeInstalled = (change) =>
+  /** Under a test, the only change allowed is a new language that holds the test's questions. */
+  const replaceInstalled = (language, { pack: newPack, course: newCourse } = {}) =>
     db.write(async (tx) => {
-      if (store.getState().complete && (await isTestActive(tx))) throw new CodedError('testActive');
-      await change(tx);
+      const { complete, packs } = store.getState();
+      if (complete && (await isTestActive(tx))) {
+        const isNew =
+          newCourse && !packs.some((pack) => isReady(pack) && pack.language === language);
+        if (!isNew || !(await holdsActiveTest(tx, newCourse))) throw new CodedError('testActive');
+      }
+      await deletePacks(tx, language);
+      if (newPack) await savePack(tx, newPack);
     });
 
   async function noteUnfinished(pack, status) {
@@ -91,15 +119,14 @@ export function createPackService({ db, platform, client }) {
         if (isRemovingAll) throw new CodedError('stopped');
         store.setState({ transfer: { language, sizeBytes, downloadedBytes } });
       });
-      await changeInstalled(async (tx) => {
-        await deletePacks(tx, language);
-        await savePack(tx, { ...pack, status: 'ready', downloadedBytes: sizeBytes });
-      });
-      store.setState({ course, complete: true });
+      const whole = { ...pack, status: 'ready', downloadedBytes: sizeBytes };
+      await replaceInstalled(language, { pack: whole, course });
+      opened = { sha256: pack.sha256, course };
     } catch (error) {
       await noteUnfinished(pack, 'failed').catch(() => {});
       throw error;
     }
+    await openInstalled();
     await sweepFiles();
   }
 
@@ -107,7 +134,14 @@ export function createPackService({ db, platform, client }) {
     store,
     course: () => store.getState().course,
     latest: api.latest,
-    openInstalled,
+    releaseTest: openInstalled,
+
+    /** Shows the course in a language if its pack is here, and otherwise in English. */
+    async showIn(language) {
+      shownLanguage = language;
+      await refreshPacks();
+      await openInstalled();
+    },
 
     /** Downloads, resumes or updates. The pack in use keeps working until the new one is whole. */
     download: (language) =>
@@ -122,7 +156,7 @@ export function createPackService({ db, platform, client }) {
 
     remove: (language) =>
       inTurn(async () => {
-        await changeInstalled((tx) => deletePacks(tx, language));
+        await replaceInstalled(language);
         await openInstalled();
         await sweepFiles();
       }),

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { LinkCard, Pill } from '@/Components/Common';
+import { EnglishHelp } from '@/Components/Language/EnglishHelp';
 import { Explanation, QuestionView } from '@/Components/Question';
 import { useQuestion } from '@/hooks/useCourse';
 import { useOpenLesson } from '@/hooks/useWithCourse';
@@ -25,15 +26,17 @@ export function AnswerReview({ answer }) {
   if (!question) return <MissingQuestion above={facts} />;
 
   return (
-    <QuestionView revealed above={facts} question={question} response={answer.response}>
-      <Explanation question={question} response={answer.response} />
-      <LinkCard
-        icon="book"
-        title={t('exam.result.lesson')}
-        detail={t(`course.lessons.${question.lessonId}`)}
-        onPress={() => openLesson(question.lessonId)}
-      />
-    </QuestionView>
+    <EnglishHelp question={question}>
+      <QuestionView revealed above={facts} question={question} response={answer.response}>
+        <Explanation question={question} response={answer.response} />
+        <LinkCard
+          icon="book"
+          title={t('exam.result.lesson')}
+          detail={t(`course.lessons.${question.lessonId}`)}
+          onPress={() => openLesson(question.lessonId)}
+        />
+      </QuestionView>
+    </EnglishHelp>
   );
 }
 

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, IconButton, Key } from '@/Components/Common';
+import { EnglishHelp } from '@/Components/Language/EnglishHelp';
 import { QuestionView } from '@/Components/Question';
 import { useQuestionTimer } from '@/hooks/useActiveTest';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useQuestion } from '@/hooks/useCourse';
+import { useQuestion, useTestsInEnglish } from '@/hooks/useCourse';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
 import { colors, lips, radii, space } from '@/theme';
@@ -35,7 +36,7 @@ export function ExamQuestion({ session, isCrossingOut, onToggleCrossingOut }) {
   const { t } = useTranslation();
   const { tests } = useServices();
   const { kind, mix, sectionId, questionIds, items, flagged, position } = session;
-  const question = useQuestion(questionIds[position]);
+  const question = useQuestion(questionIds[position], { inEnglish: useTestsInEnglish() });
   const { response, crossedOut } = items[position];
   const place = t('exam.questionOf', { number: position + 1, total: items.length });
   useQuestionTimer();
@@ -71,14 +72,16 @@ export function ExamQuestion({ session, isCrossingOut, onToggleCrossingOut }) {
   );
 
   return (
-    <QuestionView
-      above={heading}
-      question={question}
-      response={response}
-      crossedOut={crossedOut}
-      onChange={(changed) => tests.respond(question, changed)}
-      onCrossOut={isCrossingOut ? (id) => tests.toggleCrossOut(question.id, id) : undefined}
-    />
+    <EnglishHelp question={question}>
+      <QuestionView
+        above={heading}
+        question={question}
+        response={response}
+        crossedOut={crossedOut}
+        onChange={(changed) => tests.respond(question, changed)}
+        onCrossOut={isCrossingOut ? (id) => tests.toggleCrossOut(question.id, id) : undefined}
+      />
+    </EnglishHelp>
   );
 }
 
