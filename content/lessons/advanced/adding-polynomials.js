@@ -258,7 +258,7 @@ export const templates = [
   gridIn('two-hidden-polynomials', {
     difficulty: 3,
     build(draw) {
-      const p = [draw.int(2, 5), draw.signed(1, 6), draw.signed(1, 9)];
+      const p = [draw.int(2, 5), draw.signed(2, 6), draw.signed(1, 9)];
       const q = [draw.signed(1, 3), draw.signed(1, 4), draw.signed(1, 5)];
       const [n, x] = [draw.int(2, 3), -draw.int(2, 3)];
       const [total, gap] = [plus(p, q), minus(p, scaled(q, n))];

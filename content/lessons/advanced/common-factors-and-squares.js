@@ -146,8 +146,8 @@ export const templates = [
       const [a, b] = [draw.pick([2, 3, 5]), draw.int(3, 7)];
       const expression = poly([a, 0, -a * b * b]);
       const answer = math`${a}(x + ${b})(x - ${b})`;
-      const sameSigns = t`A square has a middle term. You need one plus and one minus, so that it cancels.`;
-      const noRoot = t`That does not take the root of \(${b * b}\).`;
+      const sameSigns = t`Multiplied out, that has an \(x\) term. You need one plus and one minus, so that it cancels.`;
+      const noRoot = t`That does not take the square root of \(${b * b}\).`;
       return {
         prompt: ask.equivalentTo(expression),
         answer,
@@ -215,7 +215,10 @@ export const templates = [
         prompt: t`Select every expression that has \(x + ${b}\) as a factor.`,
         answer: right.map(([expression]) => expression),
         wrong: [
-          [poly([1, 0, b * b]), t`That is a sum of squares. Only a difference of squares factors.`],
+          [
+            poly([1, 0, b * b]),
+            t`That is a sum of squares. The pattern works only for a difference.`,
+          ],
           [poly([1, -b, 0]), factorsAs(math`x(x - ${b})`)],
           [poly([b, b]), factorsAs(math`${b}(x + 1)`)],
         ],
@@ -245,7 +248,7 @@ export const templates = [
           rewriting(say.takeOut(term(a, 'x')), expression, math`${a}x${fourth}`),
           rewriting(seeSquares, fourth, math`(${asSquares})`),
           rewriting(
-            t`Factor it, so that one factor is ${staying}.`,
+            t`Factor the difference of squares, so that one factor is ${staying}.`,
             asSquares,
             math`${staying}${second}`,
           ),
@@ -275,6 +278,7 @@ export const templates = [
           [product - gap, t`That subtracts \(${gap}\). The factors are multiplied, so divide.`],
           [product * gap, slip.multipliesInstead(gap)],
           [product, slip.stopsBeforeDividing(gap)],
+          [gap, slip.otherValue(known, asked)],
         ],
         hints: [t`You do not need \(x\) or \(y\). Factor the left side of the first equation.`],
         steps: [
@@ -347,7 +351,7 @@ export const templates = [
         prompt: say.whichFactor(expression),
         answer,
         wrong: [
-          [poly([a, b + side * c * c]), t`That does not take the root of \(${c * c}\).`],
+          [poly([a, b + side * c * c]), t`That does not take the square root of \(${c * c}\).`],
           [poly([a, -b]), mistake.factorSign(chunk)],
           [poly([a, side * c]), t`That loses the \(${b}\). All of ${chunk} is squared.`],
         ],

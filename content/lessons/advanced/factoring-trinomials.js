@@ -70,7 +70,7 @@ export const worked = {
   steps: [
     {
       math: [math`(x + p)(x + q)`, math`= x^2 + \changed{(p + q)}x + \changed{pq}`],
-      caption: t`A trinomial is a polynomial with three terms. Adding \(p\) rows and \(q\) columns makes one. To get \(x^2 + 7x + 12\), they must multiply to 12 and add to 7.`,
+      caption: t`A trinomial is a polynomial with three terms. Say that \(p\) rows and \(q\) columns join, and multiply the sides. To get \(x^2 + 7x + 12\), the numbers \(p\) and \(q\) must multiply to 12 and add to 7.`,
     },
     {
       caption: t`List the pairs that multiply to 12. Then check the sum of each pair.`,

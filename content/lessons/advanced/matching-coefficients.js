@@ -93,16 +93,14 @@ export const templates = [
   gridIn('two-secret-numbers', {
     difficulty: 1,
     build(draw) {
-      const [a, product] = [draw.pick([2, 4, 5, 6]), draw.int(7, 27)];
-      const b = frac(product, a);
-      draw.require(product % a !== 0 && (10 * product) % a === 0);
+      const [a, b] = draw.distinct(2, 2, 9);
+      const product = a * b;
       return {
         prompt: identity(math`a(x + b) = ${a}x + ${product}`, 'b'),
         answer: b,
         wrong: [
           [product, slip.otherValue('ab', 'b')],
           [a, slip.otherValue('a', 'b')],
-          [Math.round(b), t`That rounds the answer. ${notIntegers}`],
         ],
         hints: [t`${say.expand} ${say.match('x')}`],
         steps: [

@@ -190,7 +190,7 @@ export const templates = [
         answer: draw.sample(right, draw.int(2, 3)),
         wrong: [
           [poly([a, a * b]), t`That takes the root of each term. ${rule.split}`],
-          [math`${a * a}\sqrt{${rest}}`, t`That does not take the root of \(${a * a}\).`],
+          [math`${a * a}\sqrt{${rest}}`, t`That does not take the square root of \(${a * a}\).`],
           [math`\frac{1}{2}(${inside})`, t`That multiplies the base by the exponent.`],
         ],
         hints: [t`Write the inside as \(${a * a}(${rest})\). Which part has an exact root?`],

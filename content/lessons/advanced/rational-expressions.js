@@ -122,7 +122,7 @@ export const templates = [
   }),
 
   mcq('factor-then-cancel', {
-    difficulty: 1,
+    difficulty: 2,
     build(draw) {
       const [p, q] = draw.distinct(2, 2, 8);
       const [top, bottom] = [poly([1, p, 0]), poly([1, p + q, p * q])];

@@ -236,16 +236,17 @@ export const templates = [
     difficulty: 2,
     story: true,
     build(draw) {
-      const [x, y] = [draw.int(2, 7), draw.int(8, 15)];
+      const [x, y] = [draw.int(9, 18), draw.int(3, 7)];
       const [[a, c], [b, d]] = [draw.distinct(2, 2, 7), draw.distinct(2, 2, 5)];
       const left = Math.abs(a * d - b * c);
       draw.require(gcd(a, c) === 1 && gcd(b, d) === 1 && left > 1 && a !== b && c !== d);
       const [first, second] = [lineAt([a, b], [x, y]), lineAt([c, d], [x, y])];
       return {
-        prompt: t`A load of ${a} small boxes and ${b} large boxes weighs ${first[2]} pounds. A load of ${c} small boxes and ${d} large boxes weighs ${second[2]} pounds. Boxes of the same size weigh the same. How many pounds does one small box weigh?`,
+        prompt: t`A load of ${a} large boxes and ${b} small boxes weighs ${first[2]} pounds. A load of ${c} large boxes and ${d} small boxes weighs ${second[2]} pounds. Boxes of the same size weigh the same. How many pounds does one large box weigh?`,
         answer: x,
         wrong: [
-          [y, t`That is the weight of a large box.`],
+          [y, t`That is the weight of a small box.`],
+          [x - y, t`That is how much more a large box weighs.`],
           [left * x, slip.stopsBeforeDividing(left)],
           [x + y, t`That is the weight of one box of each size together.`],
         ],
@@ -253,7 +254,7 @@ export const templates = [
         where: { x, y },
         steps: [
           [
-            t`A small box weighs \(x\) pounds and a large box weighs \(y\).`,
+            t`A large box weighs \(x\) pounds and a small box weighs \(y\).`,
             equationOf(first),
             equationOf(second),
           ],

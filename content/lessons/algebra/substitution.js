@@ -15,6 +15,7 @@ import {
   poly,
   slip,
   solveSystem,
+  state,
   t,
   term,
   terms,
@@ -88,7 +89,7 @@ export const review = {
   trap: t`${keepParentheses} \(2(x + 5)\) is \(2x + 10\), not \(2x + 5\).`,
 };
 
-const getAlone = t`Get \(y\) alone in the first equation.`;
+const getAlone = (letter) => t`Get \(${letter}\) alone in the first equation.`;
 
 export const templates = [
   gridIn('replace-and-solve', {
@@ -226,10 +227,10 @@ export const templates = [
           [d - m * undistributed, slip.firstTermOnly(b)],
           [d + m * x, slip.addsInstead(term(m, 'x'))],
         ],
-        hints: [getAlone],
+        hints: [getAlone('y')],
         where: { x, y },
         steps: [
-          [t`${getAlone} ${move.subtract(term(m, 'x'))}`, math`y = ${d} - ${m}x`],
+          [t`${getAlone('y')} ${move.subtract(term(m, 'x'))}`, math`y = ${d} - ${m}x`],
           ...substitutionSteps([-m, d], [a, b, c]),
           [move.substitute(x, 'x'), math`y = ${d} - ${m}(${x}) = ${y}`],
         ],
@@ -241,35 +242,37 @@ export const templates = [
   gridIn('solution-with-a-pattern', {
     difficulty: 3,
     build(draw) {
-      const [n, m, d] = [draw.int(2, 8, 2), draw.int(2, 3), draw.signed(1, 5)];
-      const y = m * n + d;
-      const k = frac(draw.int(3, 15, 2), 2);
-      const [a, b, c] = lineAt(draw.distinct(2, 2, 5), [n, y]);
-      const [, e, f] = lineAt([k, -draw.int(2, 5)], [n, y]);
-      draw.require(y !== 0);
-      const pattern = poly([m, d], 'n');
-      const usePair = t`The first equation has no \(k\). Replace its \(x\) with \(n\) and its \(y\) with \(${pattern}\).`;
-      const useSolution = t`Put both coordinates of the solution into the second equation.`;
+      const [n, m, k] = [draw.int(2, 8, 2), draw.int(2, 3), frac(draw.int(3, 19, 2), 2)];
+      const [a, b] = draw.distinct(2, 2, 5);
+      const [c, d] = [k * n + b * m * n, a * n - m * k * n];
+      draw.require(d !== 0);
+      const expression = terms(c, [-b * m, 'n']);
+      const usePair = t`In both equations, replace \(x\) with \(n\) and \(y\) with \(${m}n\).`;
+      const getProductAlone = t`Treat \(kn\) as one letter. Get it alone in the first equation.`;
       return {
         prompt: [
-          equationOf([a, b, c]),
-          math`kx + ${e}y = ${f}`,
-          t`${say.solutionIs(point('n', pattern))} Here \(k\) and \(n\) are constants. ${ask.valueOf('k')}`,
+          math`kx + ${b}y = ${c}`,
+          math`${a}x - ky = ${d}`,
+          t`${say.solutionIs(point('n', term(m, 'n')))} Here \(k\) and \(n\) are constants. ${ask.valueOf('k')}`,
         ],
         answer: k,
         wrong: [
           [n, slip.otherValue('n', 'k')],
-          [k * n, slip.stopsBeforeDividing(n)],
+          [k * n, slip.otherValue('kn', 'k')],
         ],
-        hints: [usePair, useSolution],
-        where: { n, k, y },
+        hints: [usePair, getProductAlone],
+        where: { n, k },
         steps: [
-          [usePair, math`${a}n + ${b}(${pattern}) = ${c}`],
-          [t`${move.distribute(b)} ${move.combine}`, math`${poly([a + b * m, b * d], 'n')} = ${c}`],
-          ...undoSteps([a + b * m, b * d], c, 'n'),
-          [move.substitute(n, 'n'), math`y = ${m}(${n}) + ${d} = ${y}`],
-          [useSolution, math`${n}k + ${e}(${y}) = ${f}`],
-          ...undoSteps([n, e * y], f, 'k'),
+          [usePair, math`kn + ${b * m}n = ${c}`, math`${a}n - ${m}kn = ${d}`],
+          [getProductAlone, math`kn = ${expression}`],
+          [say.intoSecond(expression, 'kn'), math`${a}n - ${m}(${expression}) = ${d}`],
+          [
+            t`${move.distribute(-m)} ${move.combine}`,
+            math`${poly([a + b * m * m, -m * c], 'n')} = ${d}`,
+          ],
+          ...undoSteps([a + b * m * m, -m * c], d, 'n'),
+          [move.substitute(n, 'n'), math`${n}k = ${c} - ${b * m}(${n}) = ${k * n}`],
+          [move.divide(n), math`k = ${k}`],
         ],
       };
     },
@@ -282,43 +285,42 @@ export const templates = [
   mcq('answer-with-a-constant', {
     difficulty: 3,
     build(draw) {
-      const [m, p, b, a] = [draw.int(2, 3), draw.int(1, 4), draw.int(2, 4), draw.int(2, 11)];
-      const [net, x] = [a - b * m, draw.signed(2, 5)];
-      const y = m * x - p;
-      const c = a * x - b * y;
-      draw.require(Math.abs(net) > 1 && c * y !== 0);
-      const yWhenAdding = (constant) =>
-        frac(c - constant, net)
-          .mul(m)
-          .sub(p);
-      const [undistributed, wrongSign] = [yWhenAdding(-p), yWhenAdding(-b * p)];
-      draw.require(areWhole(undistributed, wrongSign) && undistributed * wrongSign !== 0);
-      const expression = terms([m, 'x'], [-p, 'k']);
-      const replace = say.intoSecond(expression, 'y');
+      const [a, b, c] = draw.sample([2, 3, 5, 7], 3);
+      const p = draw.int(2, 6);
+      const [top, bottom] = [poly([c, -a * p], 'k'), poly([a, b], 'k')];
+      const over = (above, below) => math`\dfrac{${above}}{${below}}`;
+      const expression = math`ky + ${p}`;
+      const replace = say.intoSecond(expression, 'x');
       return {
         prompt: [
-          math`${m}x - y = ${p}k`,
-          math`${a}x - ${b}y = ${c}k`,
-          t`${say.constantK} If \((x, y)\) is the solution, which expression must equal \(y\)?`,
+          math`x - ky = ${p}`,
+          math`${a}x + ${b}y = ${c}k`,
+          t`${say.constantK} ${state.positive('k')} If \((x, y)\) is the solution, which expression must equal \(y\)?`,
         ],
-        answer: term(y, 'k'),
+        answer: over(top, bottom),
         wrong: [
-          [term(x, 'k'), slip.otherValue('x', 'y')],
-          [term(undistributed, 'k'), slip.firstTermOnly(-b)],
-          [term(wrongSign, 'k'), t`Check the sign: \((${-b})(${-p}k) = ${b * p}k\).`],
+          [over(poly([c, -p], 'k'), bottom), slip.firstTermOnly(a)],
+          [over(poly([c, a * p], 'k'), bottom), slip.addsInstead(a * p)],
+          [over(top, terms(b, [-a, 'k'])), slip.subtractsInstead('ky')],
         ],
         hints: [
-          t`Treat \(k\) like any other number. ${getAlone}`,
+          t`Treat \(k\) like any other number. ${getAlone('x')}`,
           t`${replace} ${keepParentheses}`,
         ],
-        where: { x: `x = ${x}k`, y: `y = ${y}k` },
+        where: {
+          x: `x = k(${c}k - ${a * p})/(${a}k + ${b}) + ${p}`,
+          y: `y = (${c}k - ${a * p})/(${a}k + ${b})`,
+        },
         steps: [
-          [getAlone, math`y = ${expression}`],
-          [replace, math`${a}x - ${b}(${expression}) = ${c}k`],
-          [t`${move.distribute(-b)} ${move.combine}`, math`${net}x + ${b * p}k = ${c}k`],
-          [move.subtract(term(b * p, 'k')), math`${net}x = ${net * x}k`],
-          [move.divide(net), math`x = ${x}k`],
-          [move.substitute(term(x, 'k'), 'x'), math`y = ${m}(${x}k) - ${p}k = ${y}k`],
+          [t`${getAlone('x')} ${move.add('ky')}`, math`x = ${expression}`],
+          [replace, math`${a}(${expression}) + ${b}y = ${c}k`],
+          [move.distribute(a), math`${a}ky + ${a * p} + ${b}y = ${c}k`],
+          [move.subtract(a * p), math`${a}ky + ${b}y = ${top}`],
+          [
+            t`Combine the \(y\)-terms by adding what multiplies \(y\) in each.`,
+            math`(${bottom})y = ${top}`,
+          ],
+          [move.divide(bottom), math`y = ${over(top, bottom)}`],
         ],
       };
     },

@@ -86,10 +86,10 @@ export const worked = {
     },
     {
       math: untrue`24 = 30`,
-      caption: t`This is false: one order cannot cost both $24 and $30. The lines are parallel, and the system has no solution.`,
+      caption: t`The left sides match, so the right sides should too. But one order cannot cost both $24 and $30. The lines are parallel, and the system has no solution.`,
     },
     {
-      caption: t`So a bill is wrong. Call your friend's total \(c\).`,
+      caption: t`So a bill is wrong. Call your friend's total \(c\). Find the \(c\) that puts one line on top of the other.`,
       figure: priceGraph(movable, {
         curves: [yourBill, '4x+6y=c'],
         sliders: [{ name: 'c', range: [12, 36], step: 2, start: 30 }],
@@ -101,7 +101,7 @@ export const worked = {
       }),
     },
     {
-      caption: t`What if the $30 paid for \(k\) cookies and 6 cupcakes? ${COUNT_RULES.get(1)}`,
+      caption: t`What if the $30 paid for \(k\) cookies and 6 cupcakes? ${COUNT_RULES.get(1)} Find the one \(k\) that makes the lines parallel.`,
       figure: priceGraph(movable, {
         curves: [yourBill, 'kx+6y=30'],
         sliders: [{ name: 'k', range: [2, 10], start: 8 }],

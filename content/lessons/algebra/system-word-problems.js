@@ -75,7 +75,7 @@ export const worked = {
     },
     {
       math: math`0.2x + 0.7y = 0.4(10)`.where({ x: 6, y: 4 }),
-      caption: t`Mixtures use the same table, with a percent in place of a price. A drink that is 20% juice has 0.2 liter of juice in each liter.`,
+      caption: t`Mixtures use the same table. Say that drinks with 20% and 70% juice make 10 liters with 40% juice. To count the juice, multiply the liters by the percent, as a decimal.`,
       figure: {
         kind: 'table',
         description: t`Drinks with 20% and 70% juice make 10 liters with 40% juice.`,

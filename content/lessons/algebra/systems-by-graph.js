@@ -97,7 +97,7 @@ export const worked = {
       calculator: { rows: ['y=5x', 'y=3x+12'], window: [-1, 10, -5, 50] },
     },
     {
-      caption: t`Your cousin wants a bigger head start, \(b\). When a line moves, the solution moves too.`,
+      caption: t`Your cousin wants a bigger head start, \(b\). Move your cousin's line until the solution is at 40 meters.`,
       figure: raceGraph(t`Your line, a second line that you move, and a target at \((8, 40)\).`, {
         curves: ['y=5x', 'y=3x+b'],
         points: [
@@ -237,18 +237,19 @@ export const templates = [
   }),
 
   numericChoice('same-cost', {
-    difficulty: 2,
+    difficulty: 1,
     story: true,
     build(draw) {
       const [visits, cost] = [draw.int(3, 8), draw.int(40, 70, 10)];
       const fees = draw.distinct(2, 10, cost - 10, 10);
-      draw.require(Math.abs(fees[0] - fees[1]) > 10);
+      const costsOfTwo = fees.map((fee) => fee + (2 * (cost - fee)) / visits);
+      draw.require(Math.abs(fees[0] - fees[1]) > 10 && areWhole(...costsOfTwo));
       const feeOnly = t`That is what one gym costs before any visits.`;
       return {
         prompt: t`The graph shows the total cost of using each of two gyms. For one number of visits, both gyms cost the same. What is that cost?`,
         figure: {
           kind: 'graph',
-          description: twoLines([0, fees[0]], [visits, cost], [0, fees[1]], [visits, cost]),
+          description: twoLines([0, fees[0]], [2, costsOfTwo[0]], [0, fees[1]], [2, costsOfTwo[1]]),
           x: { range: [0, 10], step: 1, title: t`Visits` },
           y: { range: [0, 90], step: 10, title: t`Dollars` },
           curves: fees.map((fee) => row`y = ${frac(cost - fee, visits)}x + ${fee}`),
@@ -257,6 +258,7 @@ export const templates = [
         wrong: [
           [money(visits), t`That is the number of visits. Read the cost on the other axis.`],
           ...fees.map((fee) => [money(fee), feeOnly]),
+          [money(2 * cost), t`That adds the costs of the two gyms.`],
         ],
         hints: [t`Find the one point that is on both lines.`],
         steps: [

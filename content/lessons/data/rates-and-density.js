@@ -5,6 +5,7 @@ import {
   math,
   mcq,
   money,
+  move,
   near,
   numericChoice,
   slip,
@@ -300,36 +301,36 @@ export const templates = [
   gridIn('edge-from-a-density', {
     difficulty: 3,
     build(draw) {
-      const [edge, otherEdge] = [draw.int(2, 4), draw.int(5, 9)];
-      const [density, times] = [draw.int(2, 5), draw.int(2, 4)];
-      const otherDensity = density * times;
-      const [mass, otherMass] = [density * edge ** 3, otherDensity * otherEdge ** 3];
-      const cubeVolume = t`The volume of a cube is its edge length cubed.`;
-      const secondVolume = t`Divide the mass of cube B by its density to get its volume.`;
+      const [edge, times] = [draw.int(2, 7), draw.int(2, 3)];
+      const [density, otherDensity] = draw.distinct(2, 2, 9);
+      const [otherEdge, volumeFactor] = [times * edge, times ** 3];
+      const massFactor = density + otherDensity * volumeFactor;
+      const mass = massFactor * edge ** 3;
+      const nameEdges = t`Call the edge lengths \(x\) and \(${times}x\). The volume of a cube is its edge length cubed.`;
+      const addMasses = t`Mass is density times volume. Add the two masses.`;
       return {
-        prompt: t`Solid cube A has an edge length of ${edge} centimeters and a mass of ${mass} grams. Solid cube B is ${times} times as dense and has a mass of ${otherMass} grams. What is the edge length of cube B, in centimeters?`,
+        prompt: t`Solid cubes A and B have a total mass of ${mass} grams. In grams per cubic centimeter, the density of A is ${density} and the density of B is ${otherDensity}. An edge of B is ${times} times as long as an edge of A. What is the edge length of cube B, in centimeters?`,
         answer: otherEdge,
         wrong: [
+          [edge, t`That is the edge length of cube A.`],
           [otherEdge ** 3, t`That is the volume of cube B. Take its cube root.`],
-          [
-            frac(edge * otherMass, mass * times),
-            t`That scales the mass with the edge length instead of the volume.`,
-          ],
         ],
-        hints: [t`${cubeVolume} Find the density of each cube.`, secondVolume],
+        hints: [nameEdges, addMasses],
+        where: { x: edge },
         steps: [
-          [t`Start with cube A. ${cubeVolume}`, math`${edge}^3 = ${edge ** 3}`],
-          [densityRule, math`${mass} \div ${edge ** 3} = ${density}`],
-          [t`Find the density of cube B.`, math`${times} \times ${density} = ${otherDensity}`],
-          [secondVolume, math`${otherMass} \div ${otherDensity} = ${otherEdge ** 3}`],
+          [nameEdges, math`(${times}x)^3 = ${volumeFactor}x^3`],
+          [addMasses, math`${density}x^3 + ${otherDensity}(${volumeFactor}x^3) = ${mass}`],
+          [move.combine, math`${massFactor}x^3 = ${mass}`],
+          [move.divide(massFactor), math`x^3 = ${edge ** 3}`],
           [
             t`Take the cube root to get the edge length.`,
-            math`\sqrt[3]{${otherEdge ** 3}} = ${otherEdge}`,
+            math`x = \sqrt[3]{${edge ** 3}} = ${edge}`,
           ],
+          [t`The question asks about cube B.`, math`${times}x = ${times}(${edge}) = ${otherEdge}`],
         ],
       };
     },
-    check: (otherEdge, { numbers: [edge, mass, times, otherMass] }) =>
-      near(mass * times * (otherEdge / edge) ** 3, otherMass),
+    check: (otherEdge, { numbers: [mass, density, otherDensity, times] }) =>
+      near(density * (otherEdge / times) ** 3 + otherDensity * otherEdge ** 3, mass),
   }),
 ];

@@ -147,6 +147,7 @@ export const templates = [
           [count * factor, t`${slip.multipliesInstead(factor)} ${biggerUnit}`],
           [count - factor, addsFactor],
           [count + factor, addsFactor],
+          [frac(factor, count), t`That divides in the wrong order.`],
         ],
         hints: [t`The new unit is bigger. Will you need more of them, or fewer?`],
         steps: [
@@ -175,6 +176,7 @@ export const templates = [
           [quarts, t`That is the number of quarts.`],
           [quarts / 2, t`${slip.dividesInstead(2)} ${smallerUnit}`],
           [6 * gallons, t`That adds the two factors. Multiply by each in turn.`],
+          [4 * quarts, t`That multiplies by 4 twice. A quart is only 2 pints.`],
         ],
         hints: [first],
         steps: [
