@@ -11,8 +11,10 @@ const FORMAT_LOCALES = { ht: 'fr-HT' };
 
 function createI18n(language, stringsByLanguage) {
   const i18n = new I18n(stringsByLanguage, { locale: language, missingBehavior: 'english' });
-  const formOf = pluralRuleOf(language);
-  i18n.pluralization.register(language, (_i18n, count) => [formOf(count), 'other']);
+  for (const tag of [ENGLISH, language]) {
+    const formOf = pluralRuleOf(tag);
+    i18n.pluralization.register(tag, (_i18n, count) => [formOf(count), 'other']);
+  }
   // The built-in fallback would keep this language's plural rule, and Russian would show "21 day".
   i18n.missingTranslation.register('english', (_i18n, key, values) =>
     i18n.t(key, { ...values, locale: ENGLISH, missingBehavior: 'message' }),

@@ -5,7 +5,7 @@ const CHUNKS = 10;
 
 /**
  * A `fetch` that serves `host.pack` as the API does. Tests make it misbehave by setting
- * `offline`, `ignoresRange`, `cutAfterBytes`, `stallAfterBytes` or `fileResponse`.
+ * `offline`, `untranslated`, `ignoresRange`, `cutAfterBytes`, `stallAfterBytes` or `fileResponse`.
  */
 export function createPackHost() {
   const host = { pack: builtPack(), requests: [], fetch };
@@ -15,6 +15,9 @@ export function createPackHost() {
     host.requests.push({ url, headers });
     if (host.offline) throw new TypeError('Network request failed');
 
+    if (host.untranslated?.some((tag) => url.endsWith(`/${tag}/latest`))) {
+      return { status: 404, headers: new Headers(), text: async () => '{"code":"noPack"}' };
+    }
     const { bytes, file, ...latest } = host.pack;
     if (url.endsWith('/latest')) {
       const text = async () => JSON.stringify({ url: `${API_URL}/${file}`, ...latest });

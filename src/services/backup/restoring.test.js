@@ -1,4 +1,5 @@
 import { SNAPSHOT_TABLES } from '@/db/snapshotTables';
+import { useTranslation } from '@/i18n';
 
 import { replyWith } from '../../../test/support/apiLine';
 import { MINUTE, setUpBackupTests } from '../../../test/support/backupPhones';
@@ -154,4 +155,19 @@ test("a backup holds neither an active test nor the phone's link", async () => {
   const { tables } = await account.backup();
   expect(tables.testSessions).toMatchObject([{ status: 'submitted' }]);
   expect(Object.keys(tables.profile[0])).toEqual(Object.keys(SNAPSHOT_TABLES.profile.columns));
+});
+
+test('the language travels in the backup', async () => {
+  const account = newAccount();
+  const first = await account.studentPhone();
+  await first.services.language.choose('uk');
+  await first.connect();
+  const second = await account.newPhone();
+  await second.connect();
+  expect(useTranslation.getState().language).toBe('en');
+
+  const switched = new Promise((resolve) => useTranslation.subscribe(resolve));
+  await second.services.backup.keepBackup();
+
+  expect((await switched).language).toBe('uk');
 });
