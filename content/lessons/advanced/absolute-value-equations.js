@@ -261,7 +261,7 @@ export const templates = [
     difficulty: 2,
     story: true,
     build(draw) {
-      const [speed, arrival, gap] = [draw.int(2, 4), draw.int(15, 40, 5), draw.int(3, 12)];
+      const [speed, arrival, gap] = [draw.int(2, 3), draw.int(15, 40, 5), draw.int(3, 12)];
       const [start, distance] = [speed * arrival, speed * gap];
       const [before, after] = [arrival - gap, arrival + gap];
       const inside = math`${start} - ${speed}t`;

@@ -77,7 +77,7 @@ export const worked = {
     },
     {
       math: math`5x^2 - 10x + 6 = \changed{0}`,
-      caption: t`${say.makeZero} ${nameCoefficients([5, -10, 6])}`,
+      caption: t`${say.makeZeroOnLeft} ${nameCoefficients([5, -10, 6])}`,
     },
     { math: math`(-10)^2 - 4(5)(6) = \changed{-20}`, caption: meaning },
     {
@@ -90,7 +90,7 @@ export const worked = {
       }),
     },
     {
-      caption: t`What if the kite slipped lower? Move it, and watch the discriminant.`,
+      caption: t`What if the kite slipped lower? Move it until the ball just touches it, and watch the discriminant.`,
       figure: movableKite(7, {
         prompt: t`Make the ball just touch the kite.`,
         when: { h: 6 },
@@ -98,7 +98,7 @@ export const worked = {
       }),
     },
     {
-      caption: t`Any lower, and the ball passes the kite on the way up and on the way down.`,
+      caption: t`Any lower, and the ball passes the kite on the way up and on the way down. Find the height with a discriminant of 60.`,
       figure: movableKite(6, {
         prompt: t`Make the discriminant 60. How many crossings are there?`,
         when: { h: 3 },
@@ -218,7 +218,7 @@ export const templates = [
       const [b, k] = [2 * a * price, a * price ** 2];
       const setUp = t`The equation \(${b}x - ${a}x^2 = k\) must have exactly one solution.`;
       return {
-        prompt: t`A car wash that charges \(x\) dollars per car takes in \(${b}x - ${a}x^2\) dollars a day. There is exactly one price at which it takes in \(k\) dollars a day. ${ask.valueOf('k')}`,
+        prompt: t`A car wash that charges \(x\) dollars per car takes in \(${b}x - ${a}x^2\) dollars a day. There is exactly one price at which it takes in \(k\) dollars a day. ${state.positive('k')} ${ask.valueOf('k')}`,
         answer: k,
         wrong: [
           [price, slip.otherValue('x', 'k')],
@@ -227,7 +227,7 @@ export const templates = [
         ],
         hints: [setUp],
         steps: [
-          [t`${setUp} ${say.makeZero}`, math`${a}x^2 - ${b}x + k = 0`],
+          [t`${setUp} ${say.makeZeroOnLeft}`, math`${a}x^2 - ${b}x + k = 0`],
           [say.zeroDiscriminant, math`${-b}^2 - 4(${a})k = 0`],
           [say.solveFor('k'), math`${b * b} = ${4 * a}k`, math`k = ${k}`],
         ],

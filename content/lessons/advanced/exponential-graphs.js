@@ -9,12 +9,11 @@ import {
   move,
   multiSelect,
   near,
-  numericChoice,
   orderSteps,
   point,
   row,
   slip,
-  solveSystem,
+  solve,
   t,
   terms,
   valueOf,
@@ -90,7 +89,7 @@ export const worked = {
       figure: coolingGraph({ curves: ['y=64(0.5)^x+20', { equation: 'y=20', dashed: true }] }),
     },
     {
-      caption: t`${levelsOff} Watch the \(y\)-intercept as you change \(c\).`,
+      caption: t`${levelsOff} Change \(c\) until the \(y\)-intercept is at 70.`,
       figure: coolingGraph({
         description: say.followsSliders,
         curves: ['y=64(0.5)^x+c'],
@@ -121,16 +120,16 @@ const takesPowerAs = (b, value) => t`That takes \(${b}^0\) to be \(${value}\). $
 const leavesOut = (c) => t`That leaves out the constant \(${c}\).`;
 const fitsAll = (rule, points) => points.every(([x, y]) => near(outputOf(rule, x), y));
 
-/** A rising curve with dots at the inputs 0 and 1, and a dashed line where it levels off. */
-function shiftedGraph(a, b, c) {
-  const points = [0, 1].map((x) => [x, a * b ** x + c]);
+/** A rising curve with dots at the heights a + c and ab + c, and a dashed line where it levels off. */
+function shiftedGraph(a, b, c, { first = 0, gap = 1 } = {}) {
+  const points = [0, 1].map((jumps) => [first + gap * jumps, a * b ** jumps + c]);
   return {
     kind: 'graph',
     description: t`${curveThrough(points)} On the left it levels off at \(${c}\).`,
-    x: { range: [-4, 4], step: 1 },
-    y: { range: [Math.min(c, 0) - 1, a * b + c + 2], step: 1 },
+    x: { range: [-3 - gap, 3 + gap], step: 1 },
+    y: { range: [-1, a * b + c + 2], step: 1 },
     curves: [
-      row`y = ${a}(${b})^x + ${c}`,
+      row`y = ${a}(${b})^((x - ${first})/${gap}) + ${c}`,
       { equation: row`y = ${c}`, dashed: true, label: math`y = ${c}` },
     ],
     points: points.map((at) => ({ at, coordinates: true })),
@@ -277,35 +276,42 @@ export const templates = [
       ),
   }),
 
-  numericChoice('beyond-the-graph', {
+  gridIn('beyond-the-graph', {
     difficulty: 3,
     build(draw) {
-      const [a, b, c, x] = [
-        draw.int(2, 4),
-        draw.int(2, 3),
-        draw.pick([-1, 1, 2, 3, 4]),
-        draw.int(4, 5),
-      ];
-      const answer = a * b ** x + c;
+      const [lift, factor, c] = [draw.int(2, 4), draw.int(2, 3), draw.int(2, 4)];
+      const jumps = draw.int(4, 5);
+      const x = 1 + 2 * jumps;
+      const answer = lift * factor ** jumps + c;
+      const measure = t`Subtract \(c\) from the height of each marked point. Only the part that is left gets multiplied.`;
       return {
         prompt: t`${defineF(math`a(b)^x + c`)} ${say.threeConstants} ${say.graphShown()} ${ask.valueOf(math`f(${x})`)}`,
-        figure: shiftedGraph(a, b, c),
+        figure: shiftedGraph(lift, factor, c, { first: 1, gap: 2 }),
         answer,
         wrong: [
-          [(a + c) * b ** x + c, review.trap],
-          [a * b ** x, leavesOut(c)],
-          [a + c + x * (a * b - a), mistake.linear],
-          [a * b * x + c, mistake.exponentAsFactor],
+          [(lift + c) * factor ** jumps, t`That multiplies the constant \(${c}\) too.`],
+          [answer - c, leavesOut(c)],
+          [lift + c + jumps * lift * (factor - 1), mistake.linear],
+          [lift * factor ** (jumps + 1) + c, slip.otherValue(math`f(${x + 2})`, math`f(${x})`)],
         ],
-        hints: [
-          levelsOff,
-          t`Find \(a\) from the \(y\)-intercept. Then find \(b\) from the other point.`,
-        ],
+        hints: [levelsOff, measure],
         steps: [
-          ...readShiftedGraph(a, b, c),
-          [move.substitute(x, 'x'), math`f(${x}) = ${shifted(a, b, c, x)} = ${answer}`],
+          [levelsOff, math`c = ${c}`],
+          [
+            measure,
+            math`${lift + c} - ${c} = ${lift}`,
+            math`${lift * factor + c} - ${c} = ${lift * factor}`,
+          ],
+          [
+            t`That part is multiplied by ${factor} each time \(x\) goes up by 2. Count those jumps from 1 to ${x}.`,
+            math`\frac{${x} - 1}{2} = ${jumps}`,
+          ],
+          [
+            t`Multiply once for each jump, then add \(c\) back.`,
+            math`${shifted(lift, factor, c, jumps)} = ${answer}`,
+          ],
         ],
-        where: { a, b, c },
+        where: { c },
       };
     },
     check: (value, { formulas, figure }) =>
@@ -349,45 +355,43 @@ export const templates = [
     },
   }),
 
-  numericChoice('constants-from-intercepts', {
+  gridIn('ratio-from-an-intercept', {
     difficulty: 3,
     build(draw) {
-      const [a, b, zero] = [draw.signed(2, 6), draw.int(2, 4), draw.int(2, 3)];
-      const power = b ** zero;
-      const c = -a * power;
+      const [b, zero] = [draw.int(2, 4), draw.int(2, 3)];
+      const x = zero + draw.int(1, 3);
+      const [power, later] = [b ** zero, b ** x];
+      draw.require(power < 20 && later < 300);
+      const [top, bottom] = [later - power, 1 - power];
+      const ratio = math`\frac{f(${x})}{f(0)}`;
+      const writeC = t`${say.usePoint(zero, 0)} Write \(c\) in terms of \(a\).`;
+      const writeOutputs = t`Write both outputs in terms of \(a\).`;
       return {
-        prompt: t`The graph of \(y = a(${b})^x + c\) in the \(xy\)-plane has intercepts ${point(0, a + c)} and ${point(zero, 0)}. ${say.twoConstants('a', 'c')} ${ask.valueOf('a - c')}`,
-        answer: a - c,
+        prompt: t`${defineF(math`a(${b})^x + c`)} ${say.twoConstants('a', 'c')} The only \(x\)-intercept of its graph is ${point(zero, 0)}. ${ask.valueOf(ratio)}`,
+        answer: frac(top, bottom),
         wrong: [
-          [a + c, slip.otherValue('a + c', 'a - c')],
-          [a, slip.otherValue('a', 'a - c')],
-          [c - a, slip.otherValue('c - a', 'a - c')],
-          [(a + c) * (1 + power), review.trap],
+          [later, leavesOut('c')],
+          [frac(top, -power), takesPowerAs(b, 0)],
+          [frac(top, b - power), takesPowerAs(b, b)],
+          [frac(later + power, 1 + power), slip.losesMinus(math`${-power}a`)],
         ],
-        hints: [
-          t`Each point gives an equation in \(a\) and \(c\).`,
-          t`${say.usePoint(0, a + c)} ${zeroPower}`,
-        ],
+        hints: [writeC, writeOutputs],
         steps: [
-          [t`${say.usePoint(0, a + c)} ${zeroPower}`, math`a + c = ${a + c}`],
-          [say.usePoint(zero, 0), math`${power}a + c = 0`],
-          [say.subtractEquations, math`${power - 1}a = ${-a - c}`, math`a = ${a}`],
+          [writeC, math`${power}a + c = 0`, math`c = ${-power}a`],
           [
-            move.substitute(a, 'a'),
-            math`${a} + c = ${a + c}`,
-            math`c = ${c}`,
-            math`a - c = ${a} - ${c} = ${a - c}`,
+            t`${writeOutputs} ${zeroPower}`,
+            math`f(${x}) = ${later}a - ${power}a = ${top}a`,
+            math`f(0) = a - ${power}a = ${bottom}a`,
           ],
+          [move.reduce('a'), math`\frac{${top}a}{${bottom}a} = ${frac(top, bottom)}`],
         ],
-        where: { a, c },
+        where: [1, -2].map((a) => ({ a, c: -a * power })),
       };
     },
-    check(value, { equations: [rule], points }) {
-      const { a, c } = solveSystem(
-        points.map(([x, y]) => `f(${x}) = ${y}`),
-        { f: rule.replace('y', 'f(x)') },
-      );
-      return near(value, a - c);
-    },
+    check: (value, { formulas, equations: [f], points: [[x, y]] }) =>
+      [0.1, -0.25].every((a) => {
+        const [c] = solve(`f(${x}) = ${y}`, { f, a });
+        return near(value, valueOf(formulas.at(-1), { f, a, c }));
+      }),
   }),
 ];

@@ -79,7 +79,7 @@ export const worked = {
       calculator: { tab: 'scientific', entry: '400(1.05)^10' },
     },
     {
-      caption: t`A factor between 0 and 1 makes an amount shrink. This is called decay. The factor is the part that stays.`,
+      caption: t`A factor between 0 and 1 makes an amount shrink. This is called decay. The factor is the part that stays. Find the one for a loss of 20%.`,
       figure: {
         ...audienceGraph,
         description: say.followsSliders,

@@ -76,7 +76,7 @@ export const worked = {
     },
     {
       math: math`2^{\changed{1/3}} \approx 1.26`,
-      caption: t`One day is a third of a doubling. Its factor is about 1.26, so the area grows about 26% a day. That is less than a third of 100%.`,
+      caption: t`One day is a third of a period. Its factor is about 1.26, so the area grows about 26% a day. Dividing 100% by 3 would give too much.`,
     },
     {
       math: math`80\changed{(0.5)}^{t/2}`,

@@ -98,7 +98,7 @@ export const worked = {
       figure: movedArc('y=-(x-5)^2+6', [5, 6]),
     },
     {
-      caption: t`This works for any graph. The dashed one is the graph of \(x^2\). The slider \(a\) is added to the input, and \(k\) is added to the output.`,
+      caption: t`The dashed curve is the graph of \(x^2\). The solid one adds \(a\) to the input and \(k\) to the output. Move its vertex onto the dot.`,
       figure: gridGraph(say.followsSliders, {
         y: { range: [-3, 5], step: 1 },
         curves: [{ equation: 'y=x^2', dashed: true }, 'y=(x+a)^2+k'],
@@ -328,7 +328,10 @@ export const templates = [
         steps: [
           [translated(right, up), t`${movesAcross(right)} ${movesUp(up)}`],
           [undo, math`(${h} + ${-right}, ${k} + ${-up}) = ${point(h - right, k - up)}`],
-          [sameShape, math`a = ${k + a} - ${k} = ${a}`],
+          [
+            t`${sameShape} Here it goes from \(${k}\) to \(${k + a}\).`,
+            math`a = ${k + a} - ${k} = ${a}`,
+          ],
           [say.writeVertexForm, math`f(x) = ${vertexForm(a, h - right, k - up)}`],
           [
             move.substitute(0, 'x'),

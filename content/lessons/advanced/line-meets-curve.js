@@ -97,7 +97,7 @@ export const worked = {
     {
       math: [math`y = 6(1) = \changed{6}`, math`y = 6(5) = \changed{30}`],
       caption: t`Put each \(x\) into the line's equation. You pass your friend at 6 meters. Your friend passes you at 30 meters.`,
-      figure: race(t`A line and a parabola meet at \((1, 6)\) and \((5, 30)\).`, {
+      figure: race(t`The line and the parabola meet at \((1, 6)\) and \((5, 30)\).`, {
         points: [
           { at: [1, 6], coordinates: true },
           { at: [5, 30], coordinates: true },
@@ -105,7 +105,7 @@ export const worked = {
       }),
     },
     {
-      caption: t`Give your friend a head start of \(c\) meters. The discriminant of \(x^2 - 6x + c\) tells how many times you meet.`,
+      caption: t`Give your friend a head start of \(c\) meters. The discriminant of \(x^2 - 6x + c\) tells how many times you meet. For which \(c\) do you meet only once?`,
       figure: race(t`The same line, and a parabola that you move up and down.`, {
         curves: ['y=6x', 'y=x^2+c'],
         sliders: [{ name: 'c', range: [1, 15], step: 2, start: 5, label: t`Head start` }],
@@ -193,7 +193,7 @@ export const templates = [
       const turn = onCurve(-curve[1] / (2 * curve[0]));
       const isClear = ([, height]) => height !== 0 && Math.abs(height) <= 5;
       draw.require([onLine(r), onLine(s), turn].every(isClear) && y !== s);
-      const meeting = t`A line and a parabola meet at ${point(x, y)} and ${point(...onLine(s))}.`;
+      const meeting = t`The line and the parabola meet at ${point(x, y)} and ${point(...onLine(s))}.`;
       return {
         prompt: t`The graphs of a linear equation and a quadratic equation are shown. Which point is a solution to the system of these two equations?`,
         figure: {

@@ -231,42 +231,50 @@ export const templates = [
   numericChoice('expression-as-input', {
     difficulty: 3,
     build(draw) {
-      const [m, shift, x, b] = [
-        draw.int(2, 4),
-        draw.int(3, 15),
-        -draw.int(2, 5),
-        draw.signed(2, 7),
-      ];
-      const input = m * x + shift;
-      const rightSide = (value) => value ** 2 + b * value;
-      const inside = poly([m, shift]);
+      const [m, shift, k] = [draw.int(2, 4), draw.int(3, 15), draw.signed(2, 7)];
+      const [known, x] = [draw.int(2, 5), -draw.int(2, 5)];
+      const inputAt = (value) => m * value + shift;
+      const rightSide = (value) => value ** 2 + k * value;
+      const [input, inside] = [inputAt(x), poly([m, shift])];
       const wholeInput = t`The input is all of ${inside}, not just \(x\).`;
+      const findX = (value) =>
+        t`Solving \(${inside} = ${inputAt(value)}\) gives \(x = ${value}\).`.where({ x: value });
       return {
-        prompt: t`For the function \(f\), \(f(${inside}) = ${poly([1, b, 0])}\) for every value of \(x\). ${ask.valueOf(math`f(${input})`)}`,
+        prompt: t`For the function \(f\), \(f(${inside}) = x^2 + kx\) for every value of \(x\). ${say.constant('k')} ${ask.ifThenValueOf(math`f(${inputAt(known)}) = ${rightSide(known)}`, math`f(${input})`)}`,
         answer: rightSide(x),
         wrong: [
           [rightSide(input), t`That puts \(${input}\) in place of \(x\). ${wholeInput}`],
-          [x, slip.otherValue('x', math`f(${input})`)],
-          [b * x - x ** 2, negativeSquare],
+          [k, slip.otherValue('k', math`f(${input})`)],
+          [k * x - x ** 2, negativeSquare],
           [rightSide(-x), slip.losesMinus(x)],
         ],
-        hints: [wholeInput, t`Solve \(${inside} = ${input}\) first.`],
+        hints: [
+          wholeInput,
+          t`Solve ${math`${inside} = ${inputAt(known)}`.where({ x: known })} first.`,
+        ],
         steps: [
-          [wholeInput, math`${inside} = ${input}`],
-          [t`${move.subtract(shift)} ${move.divide(m)}`, math`${m}x = ${m * x}`, math`x = ${x}`],
+          t`${wholeInput} ${findX(known)}`,
           [
-            move.substitute(x, 'x'),
-            math`f(${input}) = (${x})^2 + ${b}(${x})`,
-            math`= ${x ** 2} + ${b * x} = ${rightSide(x)}`,
+            move.substitute(known, 'x'),
+            math`${known ** 2} + ${known}k = ${rightSide(known)}`,
+            math`${known}k = ${known * k}`,
+            math`k = ${k}`,
+          ],
+          [
+            t`${findX(x)} ${move.substitute(x, 'x')}`,
+            math`f(${input}) = (${x})^2 + ${k}(${x})`,
+            math`= ${x ** 2} + ${k * x} = ${rightSide(x)}`,
           ],
         ],
-        where: { x, f: (value) => rightSide((value - shift) / m) },
+        where: { k, f: (value) => rightSide((value - shift) / m) },
       };
     },
-    check(value, { formulas: [rule, asked] }) {
+    check(value, { formulas: [rule, fact, asked] }) {
       const [call, output] = rule.split('=');
-      const [x] = solve(`${call} = ${asked}`, { f: 'f(x) = x' });
-      return near(value, valueOf(output, { x }));
+      const [knownCall, knownOutput] = fact.split('=');
+      const xFor = (other) => solve(`${call} = ${other}`, { f: 'f(x) = x' })[0];
+      const [k] = solve(`${output} = ${knownOutput}`, { x: xFor(knownCall) });
+      return near(value, valueOf(output, { x: xFor(asked), k }));
     },
   }),
 
@@ -288,7 +296,7 @@ export const templates = [
         answer: last ** 2,
         wrong: [
           [last, slip.otherValue(math`\sqrt{k}`, 'k')],
-          [2 * last, mistake.exponentAsFactor],
+          [2 * last, t`That doubles \(${last}\) instead of squaring it.`],
         ],
         hints: [
           twoEquations,

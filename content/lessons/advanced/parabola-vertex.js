@@ -98,7 +98,7 @@ export const worked = {
       }),
     },
     {
-      caption: formRule,
+      caption: t`${formRule} Use \(h\) and \(k\) to move it onto the other dot.`,
       figure: kickGraph(say.followsSliders, {
         curves: ['y=-(x-h)^2+k'],
         points: [{ at: [6, 8], coordinates: true }, { at: ['h', 'k'] }],
@@ -114,7 +114,7 @@ export const worked = {
       }),
     },
     {
-      caption: opens(-1),
+      caption: t`${opens(-1)} Change \(a\) until it opens up.`,
       figure: kickGraph(say.followsSliders, {
         x: [-1, 7],
         y: { range: [0, 18], step: 3 },

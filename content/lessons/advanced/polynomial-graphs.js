@@ -41,13 +41,14 @@ export const story = {
     It swoops down to brush the grass, climbs again, then dives into a tunnel. Where is the track at ground level? How high does it start?`,
   picture: {
     kind: 'scene',
-    description: t`A teenager watches a roller coaster car race down toward the ground.`,
+    description: t`A teenager watches a roller coaster car race down to the ground. Its path then rises and dives again.`,
     backdrop: 'fair',
     props: [
-      { prop: 'hill', at: 33, flip: true },
-      { prop: 'train', on: 'hill', size: 0.45, color: 'red' },
-      { prop: 'teen', at: 85, look: 5, pose: 'think', flip: true },
+      { prop: 'hill', at: 22, rise: 2, run: 3, size: 0.75, flip: true },
+      { prop: 'train', on: 'hill', size: 0.35, color: 'red' },
+      { prop: 'teen', at: 91, size: 0.7, look: 5, pose: 'think', flip: true },
     ],
+    arrows: [{ from: [45, 0], to: [80, 0], style: 'arc', peak: 11 }],
     notes: [{ text: math`f(x) = -(x - 2)^2(x - 5)`, at: 50, up: 55 }],
   },
 };
@@ -101,7 +102,7 @@ export const worked = {
       ]),
     },
     {
-      caption: factorRule,
+      caption: t`${factorRule} Find the \(r\) that puts the tunnel at 7.`,
       figure: trackGraph([[7, 0]], {
         description: say.followsSliders,
         curves: [{ equation: 'y=-(x-2)^2(x-r)', domain: [0, 9] }],
@@ -281,7 +282,7 @@ export const templates = [
   }),
 
   numericChoice('constant-from-a-factor', {
-    difficulty: 3,
+    difficulty: 2,
     build(draw) {
       const [zero, k, multiple] = [draw.signed(2, 4), draw.signed(2, 8), draw.int(2, 6)];
       const weight = zero ** 2 + multiple;
@@ -312,6 +313,47 @@ export const templates = [
     check(height, { formulas: [f, factor] }) {
       const [k] = solve(`f(0) = ${height}`, { f });
       return near(outputOf(f, solve(`${factor} = 0`)[0], { k }), 0);
+    },
+  }),
+
+  gridIn('coefficient-from-a-touch', {
+    difficulty: 3,
+    build(draw) {
+      const [touch, cross] = signedSizes(draw, 2, 2, 6);
+      const square = touch ** 2;
+      const [a, b, last] = [-2 * touch - cross, square + 2 * touch * cross, -square * cross];
+      draw.require(a !== 0 && b !== 0);
+      const nameZero = t`Call the other zero \(r\). Use \(f(0)\) to find it.`;
+      return {
+        prompt: t`${defineF(math`x^3 + ax^2 + bx + ${last}`)} ${say.twoConstants('a', 'b')} Its graph touches the \(x\)-axis at ${point(touch, 0)} and turns back. ${ask.valueOf('b')}`,
+        answer: b,
+        wrong: [
+          [a, slip.otherValue('a', 'b')],
+          [cross, t`That is the other zero. Use it to write the rule.`],
+        ],
+        hints: [touchRule, nameZero],
+        steps: [
+          [touchRule, math`${factorFor(touch)}^2`],
+          [
+            nameZero,
+            math`f(x) = ${factorFor(touch)}^2(x - r)`,
+            math`f(0) = ${square}(-r) = ${last}`,
+            math`r = ${cross}`,
+          ],
+          [
+            t`Multiply out the parentheses.`,
+            math`(${poly([1, -2 * touch, square])})${factorFor(cross)}`,
+            math`= ${poly([1, a, b, last])}`,
+          ],
+          [t`Read off the number in front of \(x\).`, math`b = ${b}`],
+        ],
+        where: { a, b, r: cross },
+      };
+    },
+    check(b, { formulas: [f], points: [[x]] }) {
+      const [a] = solve(`f(${x}) = 0`, { f, b });
+      const [before, after] = [x - 0.001, x + 0.001].map((input) => outputOf(f, input, { a, b }));
+      return before * after > 0;
     },
   }),
 

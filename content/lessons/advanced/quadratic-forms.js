@@ -84,12 +84,12 @@ export const worked = {
     },
     {
       math: math`y = 2\changed{(x - 1)(x - 5)}`,
-      caption: t`This is factored form. It shows the zeros, the inputs that give 0. The bird is under water from 1 to 5 seconds.`,
+      caption: t`Factor what is left. This factored form shows the zeros, the inputs that give 0. The bird is under water from 1 to 5 seconds.`,
       figure: diveGraph(landmarks.slice(0, 3)),
     },
     {
       math: math`2(\changed{3} - 1)(\changed{3} - 5) = -8`,
-      caption: t`${say.halfwayBetweenZeros} Put in 3: the bird goes 8 feet deep.`,
+      caption: t`${say.halfwayBetweenZeros} That is at 3 seconds, when the bird is 8 feet deep.`,
       figure: diveGraph(landmarks),
     },
     {
@@ -101,7 +101,7 @@ export const worked = {
       caption: t`There is a shortcut. ${say.vertexShortcut} Here \(a\) is 2 and \(b\) is \(-12\).`,
     },
     {
-      caption: t`The zeros alone do not fix a parabola. You need one more point to find \(a\).`,
+      caption: t`Many parabolas have the same zeros. One more point decides \(a\), the number in front. Change it until the curve hits the lowest dot.`,
       figure: diveGraph(
         [
           [3, -12],

@@ -4,7 +4,6 @@ import {
   math,
   mcq,
   mean,
-  money,
   move,
   near,
   numericChoice,
@@ -39,11 +38,14 @@ export const story = {
     description: t`A rocket leaves a roof 25 meters high at 20 meters per second.`,
     backdrop: 'park',
     props: [
-      { prop: 'building', at: 30, size: 0.75, height: t`25 m` },
+      { prop: 'building', at: 30, size: 0.75 },
       { prop: 'rocket', on: 'building', size: 0.6, label: t`20 m/s` },
       { prop: 'teen', at: 88, look: 7, pose: 'phone', flip: true, size: 0.7 },
     ],
-    arrows: [{ from: 'rocket', to: [72, 0], style: 'arc', peak: 58 }],
+    arrows: [
+      { from: 'rocket', to: [72, 0], style: 'arc', peak: 58 },
+      { from: [10, 0], to: [10, 34], style: 'measure', label: t`${25} m` },
+    ],
   },
 };
 
@@ -99,7 +101,7 @@ export const worked = {
       ]),
     },
     {
-      caption: t`In the rule, 25 is the starting height and 20 is the launch speed. The \(-5\) comes from gravity.`,
+      caption: t`In the rule, 25 is the starting height and 20 is the launch speed. The \(-5\) comes from gravity. Which speed reaches 70 meters?`,
       figure: flightGraph(
         [
           [0, 25],
@@ -309,42 +311,39 @@ export const templates = [
     check: (length, { numbers: [extra, area] }) => near(length * (length - extra), area),
   }),
 
-  numericChoice('best-ticket-price', {
+  gridIn('best-ticket-price', {
     difficulty: 3,
     story: true,
     build(draw) {
-      const [rise, lost, cuts, raises] = [
-        draw.int(2, 3),
-        draw.int(10, 25, 5),
-        draw.int(3, 7),
-        draw.int(2, 5),
-      ];
+      const [rise, lost, cost] = [draw.int(2, 3), draw.int(10, 25, 5), draw.pick([4, 6])];
+      const [cuts, raises] = [draw.int(3, 7), draw.int(2, 5)];
       const emptyAt = cuts + 2 * raises;
-      const [price, sold] = [rise * cuts, lost * emptyAt];
+      const [margin, sold] = [rise * cuts, lost * emptyAt];
+      const price = margin + cost;
       const best = price + rise * raises;
-      const model = t`Call the number of price increases \(x\). Revenue is the price times the number sold.`;
-      const revenue = math`(${price} + ${rise}x)(${sold} - ${lost}x)`;
+      const model = t`Call the number of price increases \(x\). Multiply the profit on one ticket by the number sold.`;
+      const perTicket = t`The profit on one ticket starts at \(${price} - ${cost} = ${margin}\) dollars.`;
       return {
-        prompt: t`A theater sells ${sold} tickets when the price is $${price}. For each increase of $${rise} in the price, it sells ${lost} fewer tickets. Which price gives the greatest revenue from ticket sales?`,
-        answer: money(best),
+        prompt: t`A theater sells ${sold} tickets when the price is $${price}. For each increase of $${rise} in the price, it sells ${lost} fewer tickets. Its only cost is $${cost} for each ticket sold. What price, in dollars, gives the greatest profit?`,
+        answer: best,
         wrong: [
-          [money(raises), t`That is the number of increases, not the price.`],
-          [money(rise * raises), t`That is only the increase. Add the original price.`],
-          [money(price + raises), t`That counts each increase as $1 instead of $${rise}.`],
-          [money(2 * best), t`At that price, no tickets are sold.`],
+          [best - cost / 2, t`That price takes in the most money, but it leaves out the cost.`],
+          [raises, t`That is the number of increases, not the price.`],
+          [rise * raises, t`That is only the increase. Add the original price.`],
         ],
-        hints: [model, t`Find the zeros of ${revenue}.`],
+        hints: [perTicket, model],
         steps: [
-          [model, revenue],
+          perTicket,
+          [model, math`(${margin} + ${rise}x)(${sold} - ${lost}x)`],
           t`${say.zeroEachFactor} ${say.zerosAre(-cuts, emptyAt)}`,
           [say.halfwayBetweenZeros, math`\frac{${-cuts} + ${emptyAt}}{2} = ${raises}`],
           t`After ${raises} increases, the price is \(${price} + ${rise}(${raises}) = ${best}\) dollars.`,
         ],
       };
     },
-    check(best, { numbers: [sold, price, rise, lost] }) {
-      const revenueAt = (tried) => tried * (sold - (lost * (tried - price)) / rise);
-      return range(0, 100, 0.5).every((tried) => revenueAt(tried) <= revenueAt(best));
+    check(best, { numbers: [sold, price, rise, lost, cost] }) {
+      const profitAt = (tried) => (tried - cost) * (sold - (lost * (tried - price)) / rise);
+      return range(0, 100, 0.5).every((tried) => profitAt(tried) <= profitAt(best));
     },
   }),
 
@@ -362,7 +361,7 @@ export const templates = [
         prompt: t`A gardener has ${fence} meters of fence for three sides of a rectangular plot and ${dividers} dividers across it. A wall forms the fourth side. The dividers are perpendicular to the wall. What is the greatest possible area of the whole plot, in square meters?`,
         answer: area,
         wrong: [
-          [depth, mistake.inputForValue],
+          [depth, t`That is the length of one divider, not the area.`],
           [fence ** 2 / 8, t`That leaves no fence for the dividers.`],
         ],
         hints: [countPieces, model],

@@ -51,7 +51,7 @@ export const story = {
       { prop: 'boat', at: 87, up: 16, size: 0.5 },
     ],
     arrows: [
-      { from: [44, 38], to: 'boat', style: 'dotted', label: t`${26} km` },
+      { from: [49, 27], to: [79, 27], style: 'measure', label: t`${26} km` },
       { from: [9, 0], to: [9, 38], style: 'measure', label: t`${40} m` },
     ],
   },

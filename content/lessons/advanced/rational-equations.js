@@ -80,7 +80,7 @@ export const worked = {
     { math: math`\changed{8} = x + 1`, caption: t`${move.divide(15)} The trip needs 8 people.` },
     {
       math: math`x = \changed{7}`,
-      caption: t`That value was not ruled out, so invite 7 friends. ${move.check(math`\frac{120}{8} + 8 = 23`)}`,
+      caption: t`${move.subtract(1)} The value 7 was not ruled out, so invite 7 friends. ${move.check(math`\frac{120}{8} + 8 = 23`)}`,
     },
   ],
 };

@@ -99,7 +99,7 @@ export const worked = {
       caption: t`A crowd makes it cheap, but never free. ${topRule} This top is always 60.`,
     },
     {
-      caption: t`Square roots also rule out some inputs. ${rootRule} So this kind of graph has a starting point.`,
+      caption: t`Square roots also rule out some inputs. ${rootRule} So this kind of graph has a starting point. Slide it to \(-3\).`,
       figure: {
         kind: 'graph',
         description: say.followsSliders,

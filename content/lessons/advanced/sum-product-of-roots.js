@@ -64,7 +64,7 @@ export const worked = {
     },
     {
       math: math`2x^2 - 50x + 300 = \changed{0}`,
-      caption: t`${say.makeZero} ${nameCoefficients([2, -50, 300])}`,
+      caption: t`${say.makeZeroOnLeft} ${nameCoefficients([2, -50, 300])}`,
     },
     {
       math: math`x^2 - \changed{25}x + \changed{150} = 0`,
@@ -200,7 +200,7 @@ export const templates = [
         ],
         hints: [t`${setUp} What is their sum?`],
         steps: [
-          [t`${setUp} ${say.makeZero}`, equalsZero([a, b, height], 't')],
+          [t`${setUp} ${say.makeZeroOnLeft}`, equalsZero([a, b, height], 't')],
           [sumRule, math`-\frac{${b}}{5} = ${total}`],
           [t`Subtract the time you know.`, math`${total} - ${first} = ${second}`],
         ],

@@ -32,21 +32,21 @@ import {
 export const needs = ['two-step-equations', 'common-factors-and-squares', 'factoring-trinomials'];
 
 export const story = {
-  text: t`You toss a pebble upward from a high rock, 15 meters above a lake. It rises, slows down and
+  text: t`You toss a pebble upward from a cliff, 15 meters above a lake. It rises, slows down and
     falls. After \(t\) seconds, its height above the water is \(-5t^2 + 10t + 15\) meters. You
     start counting as it leaves your hand. How many seconds pass before you see the splash?`,
   picture: {
     kind: 'scene',
-    description: t`A teenager tosses a pebble from a rock 15 meters high. It curves down to the water.`,
+    description: t`A teenager tosses a pebble from a cliff 15 meters high. It curves down to the water.`,
     backdrop: 'park',
     props: [
-      { prop: 'mountain', at: 33, size: 0.75, behind: true },
-      { prop: 'pond', at: 76, size: 0.95, level: 0, behind: true },
-      { prop: 'teen', at: 32, up: 29, size: 0.45, look: 5, pose: 'wave' },
+      { prop: 'hill', at: 22, rise: 2, run: 3, size: 0.75, behind: true },
+      { prop: 'pond', at: 73, size: 1.05, level: 0, behind: true },
+      { prop: 'teen', on: 'hill', at: 37, size: 0.45, look: 5, pose: 'wave' },
     ],
     arrows: [
-      { from: 'teen', to: [76, 3], style: 'arc', peak: 53, label: t`\(t\) seconds` },
-      { from: [9, 0], to: [9, 36], style: 'measure', label: t`${15} m` },
+      { from: 'teen', to: [82, 5], style: 'arc', peak: 53, label: t`\(t\) seconds` },
+      { from: [54, 4], to: [54, 36], style: 'measure', label: t`${15} m` },
     ],
   },
 };

@@ -21,6 +21,7 @@ export const say = {
   twoSolutions: t`The equation has two distinct real solutions.`,
   oneSolution: t`The equation has exactly one real solution.`,
   noSolution: t`The equation has no real solution.`,
+  makeZeroOnLeft: t`Move every term from the left to the right, changing its sign. Then swap the sides.`,
   makeZero: t`Move every term to one side, so that the other side is 0.`,
   expand: t`Multiply out the parentheses.`,
   bothRoots: t`${move.squareRoot} Keep both the positive and the negative root.`,
