@@ -5,10 +5,11 @@ import { templateIdOf } from '../src/course/format.js';
 import { seededRandom } from '../src/rules/random.js';
 import { assembleTest } from '../src/rules/testAssembly.js';
 import { MIXES } from '../src/rules/testMixes.js';
+import { course } from '../test/support/builtCourse.js';
 import { generatedBank } from '../test/support/generatedBank.js';
 import { skills } from './outline.js';
 
-const BANKS = { 'a generated bank': generatedBank('bank') };
+const BANKS = { 'a generated bank': generatedBank('bank'), 'the course': course.templates() };
 
 // The least and most of: easy, medium, hard, algebra, advanced, data, geometry, grid-in.
 const WANTED = {

@@ -17,8 +17,6 @@ const COSTS = {
 };
 const TRADES_TRIED = 600;
 
-const cellOf = ({ skillId, difficulty, format }) => `${skillId} ${difficulty} ${format}`;
-
 function candidatesFrom({ templates, skills, seen, taken }) {
   const domains = new Map(skills.map(({ id, unitId }) => [id, unitId]));
   return templates
@@ -37,26 +35,43 @@ function candidatesFrom({ templates, skills, seen, taken }) {
 }
 
 /**
+ * Stock of templates by difficulty, format and `group`. A claim costs the wear of the freshest one
+ * left, or `shortageCost` if that is less. A release gives the same cost back.
+ */
+function stockBy(group, candidates, shortageCost) {
+  const shelves = {};
+  const shelfFor = (sort) =>
+    (shelves[`${sort[group]} ${sort.difficulty} ${sort.format}`] ??= { wears: [], claimed: 0 });
+  for (const candidate of [...candidates].sort((a, b) => a.wear - b.wear)) {
+    shelfFor(candidate).wears.push(candidate.wear);
+  }
+  const costOfNext = ({ wears, claimed }) => Math.min(wears[claimed] ?? Infinity, shortageCost);
+
+  return {
+    claim(slot) {
+      const shelf = shelfFor(slot);
+      const cost = costOfNext(shelf);
+      shelf.claimed += 1;
+      return cost;
+    },
+    release(slot) {
+      const shelf = shelfFor(slot);
+      shelf.claimed -= 1;
+      return costOfNext(shelf);
+    },
+  };
+}
+
+/**
  * Slots trade difficulties and formats, which leaves the mix as it was, whenever that points them
  * at templates that exist and are no more worn.
  */
 function tradeTowardsFreshTemplates(slots, candidates, random) {
-  const cells = {};
-  const cellFor = (sort) => (cells[cellOf(sort)] ??= { wears: [], claimed: 0 });
-  for (const candidate of [...candidates].sort((a, b) => a.wear - b.wear)) {
-    cellFor(candidate).wears.push(candidate.wear);
-  }
-  const nextWear = ({ wears, claimed }) => Math.min(wears[claimed] ?? Infinity, COSTS.skill);
+  const inSkill = stockBy('skillId', candidates, COSTS.skill);
+  const inDomain = stockBy('domain', candidates, COSTS.format);
+  const claim = (slot) => inSkill.claim(slot) + inDomain.claim(slot);
+  const release = (slot) => inSkill.release(slot) + inDomain.release(slot);
 
-  function claim(slot) {
-    const cost = nextWear(cellFor(slot));
-    cellFor(slot).claimed += 1;
-    return cost;
-  }
-  function release(slot) {
-    cellFor(slot).claimed -= 1;
-    return nextWear(cellFor(slot));
-  }
   function trade(one, other, trait) {
     const costBefore = release(one) + release(other);
     [one[trait], other[trait]] = [other[trait], one[trait]];
