@@ -13,7 +13,7 @@ import { ScreenBody } from './Screen';
  * A scrolling panel over the foot of the screen. It is open while mounted.
  * A `tall` one keeps its height as its content changes.
  */
-export function Sheet({ title, tall, onClose, children }) {
+export function Sheet({ title, tall, scrollRef, onClose, children }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
 
@@ -31,7 +31,7 @@ export function Sheet({ title, tall, onClose, children }) {
             <Header title={title}>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </Header>
-            <ScreenBody>{children}</ScreenBody>
+            <ScreenBody ref={scrollRef}>{children}</ScreenBody>
           </View>
         </KeyboardAvoidingView>
       </WritingRoot>

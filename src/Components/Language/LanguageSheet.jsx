@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { Fragment, useState } from 'react';
+import { Fragment, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Notice, Sheet, TextField } from '@/Components/Common';
@@ -18,21 +18,23 @@ export function LanguageSheet({ offersPack, onClose }) {
   const services = useServices();
   const isInTest = useActiveTest(Boolean);
   const [query, setQuery] = useState('');
-  // The language in use leads the list, and rows stay where they are while the sheet is open.
-  const [leader] = useState(language);
-  const matches = searchLanguages(query).sort((a, b) => (b.tag === leader) - (a.tag === leader));
+  const scroller = useRef(null);
+  const isChosen = ({ tag }) => tag === language;
+  const matches = searchLanguages(query).sort((a, b) => isChosen(b) - isChosen(a));
 
   const choice = useMutation({
     mutationFn: (tag) => services.language.choose(tag),
     onMutate: Keyboard.dismiss,
     onSuccess(_result, tag) {
       if (!offersPack || services.packs.course().language === tag) onClose();
+      // The chosen language now leads the list, with the offer of its pack.
+      else scroller.current?.scrollTo({ y: 0, animated: false });
     },
   });
 
   return (
-    <Sheet tall title={t('language.title')} onClose={onClose}>
-      {isInTest && language === leader && <TestLanguage />}
+    <Sheet tall scrollRef={scroller} title={t('language.title')} onClose={onClose}>
+      {isInTest && <TestLanguage />}
       <TextField
         testID="language-search"
         label={t('language.search')}
@@ -44,11 +46,11 @@ export function LanguageSheet({ offersPack, onClose }) {
       <View role="radiogroup" aria-label={t('language.title')} style={styles.list}>
         {matches.map((entry) => (
           <Fragment key={entry.tag}>
-            <LanguageRow {...entry} isChosen={entry.tag === language} onChoose={choice.mutate} />
+            <LanguageRow {...entry} isChosen={isChosen(entry)} onChoose={choice.mutate} />
             {choice.error && entry.tag === choice.variables && (
               <Notice text={t('common.saveFailed')} />
             )}
-            {offersPack && entry.tag === language && <PackOffer onDone={onClose} />}
+            {offersPack && isChosen(entry) && <PackOffer onDone={onClose} />}
           </Fragment>
         ))}
       </View>

@@ -1,20 +1,22 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card } from '@/Components/Common';
+import { AppText, Card, Direction } from '@/Components/Common';
 import { Prose } from '@/Components/Math';
 import { useTranslation } from '@/i18n';
+import { directionOfText } from '@/i18n/bidi';
 import { colors, radii, space } from '@/theme';
 
 export const SolutionSteps = memo(function SolutionSteps({ steps }) {
   const { t, formatNumber } = useTranslation();
+  const direction = directionOfText(steps.join());
   return (
     <Card testID="solution-steps" tone="well" style={styles.well}>
       <AppText role="heading" variant="eyebrow" color={colors.softInk}>
         {t('question.feedback.steps')}
       </AppText>
       {steps.map((step, index) => (
-        <View key={index} style={styles.step}>
+        <Direction key={index} direction={direction} style={styles.step}>
           {steps.length > 1 && (
             <AppText variant="bodyBold" color={colors.rust} style={styles.number}>
               {formatNumber(index + 1)}
@@ -23,7 +25,7 @@ export const SolutionSteps = memo(function SolutionSteps({ steps }) {
           <View style={styles.text}>
             <Prose text={step} />
           </View>
-        </View>
+        </Direction>
       ))}
     </Card>
   );
