@@ -407,7 +407,7 @@ export const templates = [
           ...meanSteps(values),
           balanced,
           t`To keep the range, they must be from ${values[0]} to ${values[7]}. The widest such pair is ${center - 3} and ${center + 3}.`,
-          t`Both are 3 from the mean. Most dots are closer than that, so the standard deviation grows.`,
+          t`Both are 3 from the mean. That is more than the typical distance, so the standard deviation grows.`,
         ],
       };
     },

@@ -188,7 +188,7 @@ export const templates = [
   }),
 
   gridIn('continue-the-table', {
-    difficulty: 1,
+    difficulty: 2,
     build(draw) {
       const family = draw.pick(['quadratic', 'exponential']);
       const values = drawValues(draw, family);
@@ -280,10 +280,8 @@ export const templates = [
         option.means((value) => value * factor),
         t`${option} Each year multiplies it by \(${factor}\), so it is exponential.`,
       ];
-      const byAmount = (option, next) => [
-        option.means(next),
-        t`${option} That is the same number of dollars each year, so it is linear.`,
-      ];
+      const sameDollars = t`That is the same number of dollars each year, so it is linear.`;
+      const byAmount = (option, next) => [option.means(next), t`${option} ${sameDollars}`];
       const count = draw.int(2, 3);
       const multiplying = draw.sample(
         [
@@ -308,7 +306,7 @@ export const templates = [
       return {
         prompt: t`The value of a guitar changes in the same way every year. Select every yearly change that makes its value exponential.`,
         answer: multiplying.map(([option]) => option),
-        wrong: adding,
+        wrong: adding.map(([option]) => [option, sameDollars]),
         hints: [
           t`Start with $100 and try two years. Is the change in dollars the same both times?`,
         ],

@@ -122,9 +122,14 @@ export const templates = [
         answer: frac(both, inRow),
         wrong: [
           [frac(both, all), usesEverything],
-          [frac(both, inColumn), reverses],
-          [frac(inColumn, all), ignoresCondition],
-          [frac(inRow - both, inRow), t`That uses the other cell of the row.`],
+          ...draw.sample(
+            [
+              [frac(both, inColumn), reverses],
+              [frac(inColumn, all), ignoresCondition],
+              [frac(inRow - both, inRow), t`That uses the other cell of the row.`],
+            ],
+            2,
+          ),
         ],
         hints: [t`${findCondition} ${keepRow(row)}`],
         steps: [
@@ -137,7 +142,7 @@ export const templates = [
   }),
 
   gridIn('given-a-column-without-totals', {
-    difficulty: 1,
+    difficulty: 2,
     story: true,
     build(draw) {
       const { setting, row, column, headings, counts, sizes } = drawTwoWay(draw);

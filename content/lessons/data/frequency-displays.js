@@ -161,7 +161,8 @@ export const templates = [
         hints: [whichPlace(sum(counts))],
         steps: [
           middle.step,
-          t`Add frequencies from the top. The value ${answer} fills places ${middle.first} to ${middle.last}, so it is the median.`,
+          t`Add the frequencies row by row. The totals so far are ${list(counts.map((_, last) => sum(counts.slice(0, last + 1))))}.`,
+          t`The value ${answer} fills places ${middle.first} to ${middle.last}, so it is the median.`,
         ],
       };
     },
@@ -375,7 +376,7 @@ export const templates = [
         steps: [
           middle.step,
           binCovers(edge, 10, middle),
-          t`${notBelow} So put ${edge + lift} in places ${middle.place} to ${middle.last}. Put every other value at the left edge of its bin.`,
+          t`${notBelow} So put ${edge + lift} in places ${middle.place} to ${middle.last}. Put each remaining value at the left edge of its bin.`,
           [timesFrequency, productSum(rows)],
         ],
       };

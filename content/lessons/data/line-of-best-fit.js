@@ -118,7 +118,7 @@ export const worked = {
       caption: t`${move.substitute(3.5, 'x')} A fair price for your phone is about $225.`,
     },
     {
-      caption: t`These dots are ads for tablets. Now fit ${slopeInterceptForm} yourself: \(b\) slides it up and down, and \(m\) tilts it.`,
+      caption: t`These dots are ads for tablets. Move the line ${slopeInterceptForm} as close to the dots as you can: \(b\) slides it up and down, and \(m\) tilts it.`,
       figure: pricePlot({
         ...fromAgeZero,
         description: dotsAt(tablets),
@@ -147,7 +147,7 @@ export const review = {
   trap: t`Check where each axis starts. The left edge shows the intercept only if \(x\) is 0 there.`,
 };
 
-const findIntercept = t`Use the slope and one point to find \(b\).`;
+const findIntercept = t`Use the slope and one point to find the intercept \(b\).`;
 const TILTS = [0.5, 0.75, 1];
 
 /** Slopes of data are decimals, where those of algebra are fractions. */
@@ -413,8 +413,11 @@ export const templates = [
         wrong: [
           [lineWith(factor * (b + m * shift)), t`That moves the line left. ${movesRight}`],
           [lineWith(factor * b), t`That changes only the \(y\)-values. ${movesRight}`],
-          [lineWith(b - m * shift), scalesAll],
-          [lineOf(m, factor * (b - m * shift)), scalesAll],
+          [lineWith(b - m * shift), t`That multiplies only the slope. ${scalesAll}`],
+          [
+            lineOf(m, factor * (b - m * shift)),
+            t`That multiplies only the intercept. ${scalesAll}`,
+          ],
         ],
         hints: [
           t`The line moves with the dots. First find the equation of the line shown.`,

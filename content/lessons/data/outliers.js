@@ -31,7 +31,6 @@ import {
   rangeOf,
   rangeStep,
   sumFromMean,
-  writtenOut,
 } from '../shared/dataSets.js';
 import { areWhole } from '../shared/linearEquationSteps.js';
 
@@ -86,7 +85,7 @@ export const worked = {
     },
     {
       math: math`11 - 7 = \changed{4}`,
-      caption: t`What if the first five drivers each gave $5 more instead? The dots slide together. The mean and median rise by $5, but the range is still $4.`,
+      caption: t`What if the first five drivers each gave $5 more instead? All the dots slide right. The mean and median rise by $5, but the range is still $4.`,
       figure: tipPlot(
         tips.map((tip) => tip + 5),
         { at: 9, label: label.mean },
@@ -246,7 +245,7 @@ export const templates = [
     difficulty: 2,
     story: true,
     build(draw) {
-      const [count, actual] = [draw.pick([6, 9, 12, 15, 18]), draw.int(6, 20)];
+      const [count, actual] = [draw.pick([6, 9, 12, 15, 18]), draw.int(10, 24)];
       const [recorded, after] = [10 * actual, actual + draw.signed(1, 3)];
       const before = after + (recorded - actual) / count;
       draw.require(areWhole(before));
@@ -273,7 +272,7 @@ export const templates = [
       near(after * count - actual, before * count - recorded),
   }),
 
-  numericChoice('count-from-a-moving-mean', {
+  gridIn('count-from-a-moving-mean', {
     difficulty: 3,
     build(draw) {
       const [count, after, drop] = [draw.int(12, 30), draw.int(12, 30), draw.int(3, 6)];
@@ -313,7 +312,7 @@ export const templates = [
       };
     },
     check: (count, { numbers: [before, first, second, after] }) =>
-      near(mean([...writtenOut([[after, count - 2]]), first, second]), before),
+      near((after * (count - 2) + first + second) / count, before),
   }),
 
   gridIn('outlier-from-mean-and-median', {

@@ -119,7 +119,7 @@ export const templates = [
           [part * 10, movesOnePlace(rate)],
           [frac(100 * whole, rate), slip.dividesInstead(rate / 100)],
         ],
-        hints: [outOfHundred],
+        hints: [t`First write ${percent(rate)} as a decimal.`],
         steps: [toDecimal(rate), [findPart, math`${rate / 100} \times ${whole} = ${part}`]],
       };
     },
@@ -258,42 +258,40 @@ export const templates = [
         draw.int(35, 65, 5),
         draw.pick([60, 70, 75]),
       ];
-      const wins = (games * rate) / 100;
-      const extra = (games * (target - rate)) / (100 - target);
+      const [wins, losses] = [(games * rate) / 100, draw.int(2, 6)];
+      const extra = (games * (target - rate) + 100 * losses) / (100 - target);
       const [share, needed] = [target / 100, (target * games) / 100];
-      draw.require(areWhole(wins, extra) && extra > 3 && extra <= 25);
+      const bothGrow = t`The wins grow by \(n - ${losses}\), and the games played grow by \(n\).`;
+      draw.require(areWhole(wins, extra) && target > rate && extra <= 50);
       return {
-        prompt: t`A chess player has won ${percent(rate)} of ${games} games. The player then wins the next \(n\) games, and has now won exactly ${percent(target)} of all games played. ${ask.valueOf('n')}`,
+        prompt: t`A chess player has won ${percent(rate)} of ${games} games. The player then plays \(n\) more games and wins all but ${losses} of them. The player has now won exactly ${percent(target)} of all games played. ${ask.valueOf('n')}`,
         answer: extra,
         wrong: [
-          [needed - wins, t`That keeps the whole at ${games}. Each new win is also a new game.`],
-          [wins + extra, t`That counts all the wins, not only the new ones.`],
+          [needed - wins + losses, t`That keeps the whole at ${games}. ${bothGrow}`],
+          [extra - losses, t`That counts only the new wins, not all the new games.`],
         ],
-        hints: [
-          t`How many games has the player won so far?`,
-          t`Both the part and the whole grow by \(n\).`,
-        ],
+        hints: [t`How many games has the player won so far?`, bothGrow],
         steps: [
           t`So far there are \(${rate / 100} \times ${games} = ${wins}\) wins.`,
+          [bothGrow, math`${wins} + n - ${losses} = ${share}(${games} + n)`],
           [
-            t`Both the part and the whole grow by \(n\).`,
-            math`${wins} + n = ${share}(${games} + n)`,
+            t`${move.combine} ${move.distribute(share)}`,
+            math`${wins - losses} + n = ${needed} + ${share}n`,
           ],
-          [move.distribute(share), math`${wins} + n = ${needed} + ${share}n`],
           [
-            t`${move.subtract(math`${share}n`)} ${move.subtract(wins)}`,
-            math`${1 - share}n = ${needed - wins}`,
+            t`${move.subtract(math`${share}n`)} ${move.subtract(wins - losses)}`,
+            math`${1 - share}n = ${needed - wins + losses}`,
           ],
           [move.divide(1 - share), math`n = ${extra}`],
         ],
         where: { n: extra },
       };
     },
-    check: (n, { numbers: [rate, games, target] }) =>
-      near((rate * games + 100 * n) / (games + n), target),
+    check: (n, { numbers: [rate, games, losses, target] }) =>
+      near((rate * games + 100 * (n - losses)) / (games + n), target),
   }),
 
-  numericChoice('two-groups-one-percent', {
+  gridIn('two-groups-one-percent', {
     difficulty: 3,
     story: true,
     build(draw) {

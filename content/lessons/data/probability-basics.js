@@ -269,7 +269,7 @@ export const templates = [
       const name = t`Call the number of losing tickets added \(n\). Then \(${multiple}n\) winning tickets are added, and the total grows by \(${multiple + 1}n\).`;
       const countFirst = t`First find the number of winning tickets at the start.`;
       return {
-        prompt: t`A box holds ${all} tickets. The probability of selecting a winning ticket at random is ${before}. Tickets are then added: ${multiple} winning tickets for each losing one. The probability becomes ${frac(top, bottom)}. How many winning tickets were added?`,
+        prompt: t`A box holds ${all} tickets. The probability of selecting a winning ticket at random is ${before}. More tickets are added. Among the new tickets, there are ${multiple} winning tickets for each losing one. The probability becomes ${frac(top, bottom)}. How many winning tickets were added?`,
         answer: multiple * n,
         wrong: [
           [

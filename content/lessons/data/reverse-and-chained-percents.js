@@ -227,9 +227,14 @@ export const templates = [
         answer: percent(100 * product - 100),
         wrong: [
           [percent(first + second), addsPercents],
-          [percent((first + second) / 2), averagesPercents],
-          [percent((first * second) / 100), multipliesPercents],
-          [percent(100 * product), ofNotGreater],
+          ...draw.sample(
+            [
+              [percent((first + second) / 2), averagesPercents],
+              [percent((first * second) / 100), multipliesPercents],
+              [percent(100 * product), ofNotGreater],
+            ],
+            2,
+          ),
         ],
         hints: [startWithFactors],
         steps: [...chainSteps(first, second), changeFromFactor(product)],
@@ -295,7 +300,7 @@ export const templates = [
     check: (p, { numbers: [up, down] }) => near(changedBy(30, p, -down), changedBy(30, up)),
   }),
 
-  numericChoice('same-percent-up-and-down', {
+  gridIn('same-percent-up-and-down', {
     difficulty: 3,
     story: true,
     build(draw) {
@@ -328,6 +333,6 @@ export const templates = [
         where: { r: decimal },
       };
     },
-    check: (p, { numbers: [price, final] }) => near(changedBy(price, p, -p), final),
+    check: (p, { numbers: [price, final] }) => p > 0 && near(changedBy(price, p, -p), final),
   }),
 ];

@@ -69,7 +69,7 @@ export const worked = {
     },
     {
       math: [math`60 - 10 = \changed{50}`, math`60 + 10 = \changed{70}`],
-      caption: t`Another sample would give a slightly different percent. The margin of error says how far off yours is likely to be, at most. Go that far each way to get a range, called an interval.`,
+      caption: t`Another sample would give a slightly different percent. Yours is likely off by no more than the margin of error. Go that far each way. The values in between are called an interval.`,
       figure: withMargin(10),
     },
     {
@@ -283,7 +283,7 @@ export const templates = [
     },
   }),
 
-  numericChoice('back-to-the-sample', {
+  gridIn('back-to-the-sample', {
     difficulty: 3,
     story: true,
     build(draw) {

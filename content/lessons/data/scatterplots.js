@@ -161,8 +161,10 @@ export const templates = [
     story: true,
     build(draw) {
       const setting = draw.pick([plants, soup]);
-      const { b, predict, points, figure } = drawTrend(draw, setting);
+      const { b, predict, points, onLine, figure } = drawTrend(draw, setting);
       const [x, actual] = draw.pick(points.slice(1));
+      // The figure's spoken description names these points, so it would say the answer.
+      draw.require(onLine.every(([named]) => named !== x));
       const question =
         setting === plants
           ? t`What height, in centimeters, does the line predict at ${x} weeks?`

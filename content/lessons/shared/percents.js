@@ -35,4 +35,4 @@ export const askPercentGreater = (first, second) =>
   t`If \(${first}\) is \(p\%\) greater than \(${second}\), what is the value of \(p\)?`;
 
 export const stillDecimal = t`That is the decimal. Multiply it by 100 to get the percent.`;
-export const ofNotGreater = t`That is the "percent of". For "percent greater", take away the 100% you started with.`;
+export const ofNotGreater = t`That includes the 100% you started with. Subtract it to get the increase.`;

@@ -3,7 +3,7 @@ import { over } from './foundations.js';
 
 export const total = t`Total`;
 export const wantedOverAll = t`Divide the number you want by the number you choose from.`;
-export const wantedOverUnwanted = t`That divides wanted by unwanted. The bottom must count both.`;
+export const wantedOverUnwanted = t`That divides the number you want by the number you do not want. The bottom must count both.`;
 
 /** A count over its total, and then in lowest terms if that looks different. */
 export const chance = (wanted, all) =>

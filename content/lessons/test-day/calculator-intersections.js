@@ -88,7 +88,7 @@ export const worked = {
       calculator: { rows: SHOPS, window: [-4, 24, -10, 80] },
     },
     {
-      caption: t`What if the second shop changes its price to \(m\) dollars? Watch the crossing move.`,
+      caption: t`What if the second shop changes its price to \(m\) dollars? Slide \(m\) until the shops cost the same for 20 posters.`,
       figure: costGraph(t`The two lines, with a slider for the price at the second shop.`, {
         curves: [SHOPS[0], 'y=mx'],
         sliders: [{ name: 'm', range: [2, 6], step: 0.5, start: 4 }],
@@ -160,7 +160,7 @@ export const templates = [
         wrong: [
           [x, slip.otherValue('x', 'y')],
           [-y, wrongSign],
-          [-x, slip.otherValue('-x', 'y')],
+          [-x, t`That reads \(x\) instead of \(y\), and with the wrong sign.`],
         ],
         hints: [t`${graphBoth} You do not need to get \(y\) alone first.`],
         steps: [t`${graphBoth} ${crossAt(point(x, y))}`, [whichCoordinate, math`y = ${y}`]],
@@ -246,7 +246,7 @@ export const templates = [
     check: (count, { equations: [curve, line] }) => count === countSolutions(curve, { y: line }),
   }),
 
-  numericChoice('the-hidden-crossing', {
+  gridIn('the-hidden-crossing', {
     difficulty: 2,
     build(draw) {
       const [seen, x, m, b] = [draw.int(-3, -1), draw.int(6, 13), draw.int(2, 4), draw.int(3, 9)];

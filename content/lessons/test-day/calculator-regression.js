@@ -82,7 +82,7 @@ export const worked = {
       calculator: { ...fitted, table: { points: PHOTOS } },
     },
     {
-      caption: t`The height rises and falls like a parabola, the graph of a quadratic. Two points are not enough: every parabola here passes through the first two.`,
+      caption: t`The height rises and falls like a parabola, the graph of a quadratic. Two points are not enough: every parabola here passes through the first two. Slide \(a\) until it hits the third.`,
       figure: flightGraph(
         t`Three points, and a parabola through the first two that you can bend.`,
         {

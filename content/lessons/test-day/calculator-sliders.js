@@ -1,6 +1,7 @@
 import {
   ask,
   countSolutions,
+  frac,
   gridIn,
   holds,
   math,
@@ -69,7 +70,7 @@ export const worked = {
       calculator: { rows: SIGNAL },
     },
     {
-      caption: t`There is still a gap. ${widen} On the calculator, tap the button beside the slider and set its max to 16.`,
+      caption: t`There is still a gap. ${widen} On the calculator, tap the button beside the slider and set its max to 16. Then slide until the circle just touches the line.`,
       figure: map(t`The line, and a circle whose radius you set.`, {
         curves: SIGNAL,
         sliders: [{ name: 'k', range: [1, 16], start: 10 }],
@@ -257,9 +258,9 @@ export const templates = [
           t`${onCalculator.graphBoth} ${addSlider}`,
           t`${parallel} They look parallel near \(k = ${k}\).`,
           [
-            t`Your eye cannot be sure, so check that the second slope is also \(${m}\).`,
+            t`Your eye cannot be sure, so get \(y\) alone in the second equation. Its slope is also \(${m}\).`,
             math`${b}y = ${k}x - ${d}`,
-            math`${k} \div ${b} = ${m}`,
+            math`y = ${m}x - ${frac(d, b)}`,
           ],
         ],
         where: { k },

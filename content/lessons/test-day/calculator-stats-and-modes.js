@@ -26,7 +26,7 @@ import { onCalculator } from '../shared/calculatorMoves.js';
 export const needs = ['calculator-intersections', 'mean-median-range', 'trig-ratios'];
 
 export const story = {
-  text: t`The slope of a sledding hill is 40 meters long. You measure its angle five times with your phone. Three
+  text: t`A straight sled track down a hill is 40 meters long. You measure its angle five times with your phone. Three
     times it says 28 degrees, once 31 and once 35. You decide to use the mean, or average, of the
     readings. How high is the hill? The calculator can do all of the work, but only if you set it up
     the right way.`,
@@ -116,7 +116,7 @@ export const worked = {
       calculator: { entry: typed('stdev', ANGLES) },
     },
     {
-      caption: t`The height is the length of the slope times the sine of the angle. But the calculator gives a negative height! It is reading 30 as radians, another unit for angles.`,
+      caption: t`The height is the length of the track times the sine of the angle. But the calculator gives a negative height! It is reading 30 as radians, another unit for angles.`,
       figure: modeTable(0),
       calculator: { entry: '40sin(30)', angle: 'rad' },
     },
@@ -305,7 +305,7 @@ export const templates = [
     check: (value, { formulas: [expression] }) => near(value, round(valueOf(expression), 2)),
   }),
 
-  numericChoice('missing-frequency', {
+  gridIn('missing-frequency', {
     difficulty: 3,
     build(draw) {
       const values = ascending(draw.distinct(4, 4, 30));

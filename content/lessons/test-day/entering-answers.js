@@ -189,7 +189,7 @@ export const templates = [
       const entries = [small, verbatim(`${whole}.1`), proper, squashed];
       const divide = t`For a fraction, divide the top by the bottom.`;
       return {
-        prompt: t`Four students try to type ${mixed(whole, 1, bottom)}. ${ask.orderByValue}`,
+        prompt: t`Four students try to type ${mixed(whole, 1, bottom)}. Order their entries from the least value to the greatest.`,
         answer: entries,
         hints: [divide],
         steps: [
@@ -277,6 +277,8 @@ export const templates = [
       const hasty = rounded(top / round(side, 2), 2);
       draw.require(gcd(m, n) === 1 && x.toFraction().length > 5);
       draw.require(Math.abs(hasty - x) > 0.02 && !entry.endsWith('0'));
+      // Cut off, 10.909 is 10.90, and then the short entry 10.9 could be defended too.
+      draw.require(Math.floor(100 * x) % 10 !== 0);
       return {
         prompt: [
           math`\frac{${top}}{x} - \frac{1}{${m}} = \frac{1}{${n}}`,

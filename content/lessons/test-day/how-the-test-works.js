@@ -243,7 +243,7 @@ export const templates = [
       near(left * 60 + done * seconds, minutes * 60),
   }),
 
-  numericChoice('split-between-modules', {
+  gridIn('split-between-modules', {
     difficulty: 3,
     story: true,
     build(draw) {

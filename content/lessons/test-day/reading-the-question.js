@@ -293,7 +293,7 @@ export const templates = [
         steps: [
           mustOrCould,
           [t`Here \(x\) is always negative and \(y\) is always positive. ${reason}`, answer],
-          t`Each other statement is false when \((x, y)\) is ${point(-20, b + 1)} or ${point(-a - 1, 20)}.`,
+          t`Each of the other statements is false when \((x, y)\) is ${point(-20, b + 1)} or ${point(-a - 1, 20)}.`,
         ],
       };
     },
