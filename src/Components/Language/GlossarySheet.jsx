@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText, Card, Sheet } from '@/Components/Common';
+import { AppText, Card, Direction, Sheet } from '@/Components/Common';
 import { Prose } from '@/Components/Math';
 import { useTranslation } from '@/i18n';
+import { directionOfText } from '@/i18n/bidi';
 import { colors, radii, space } from '@/theme';
 
 export function GlossarySheet({ words, onClose }) {
@@ -14,15 +15,17 @@ export function GlossarySheet({ words, onClose }) {
       </AppText>
       {words.map(({ term, translation, meaning }) => (
         <Card key={term} style={styles.word}>
-          <AppText role="heading" variant="header">
-            {term}
-          </AppText>
-          {translation !== term && (
-            <AppText variant="bodyBold" color={colors.rustDark}>
-              {translation}
+          <Direction direction={directionOfText(meaning)}>
+            <AppText role="heading" variant="header">
+              {term}
             </AppText>
-          )}
-          <Prose text={meaning} />
+            {translation !== term && (
+              <AppText variant="bodyBold" color={colors.rustDark}>
+                {translation}
+              </AppText>
+            )}
+            <Prose text={meaning} />
+          </Direction>
         </Card>
       ))}
     </Sheet>
@@ -30,5 +33,5 @@ export function GlossarySheet({ words, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  word: { gap: 2, padding: space.md, borderRadius: radii.prompt },
+  word: { padding: space.md, borderRadius: radii.prompt },
 });

@@ -1,7 +1,7 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { IconButton } from '@/Components/Common';
+import { IconButton, LeftToRight } from '@/Components/Common';
 import { useTranslation } from '@/i18n';
 import { colors, column, fonts, radii, space } from '@/theme';
 
@@ -35,7 +35,7 @@ export function GridInInput({ question, response, onChange, onSubmit }) {
   return (
     <View style={styles.dock}>
       <View style={styles.row}>
-        <View onStartShouldSetResponderCapture={openKeypadOnTouch} style={styles.box}>
+        <LeftToRight onStartShouldSetResponderCapture={openKeypadOnTouch} style={styles.box}>
           <TextInput
             ref={field}
             autoFocus
@@ -54,7 +54,7 @@ export function GridInInput({ question, response, onChange, onSubmit }) {
             onSubmitEditing={onSubmit}
             style={[styles.field, response === '' && styles.emptyField]}
           />
-        </View>
+        </LeftToRight>
         <EntryPreview entry={response} />
         <IconButton
           testID="keypad:toggle"
