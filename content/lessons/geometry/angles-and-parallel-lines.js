@@ -2,15 +2,16 @@ import { angleOf, polar } from '../../../src/figures/geometry/index.js';
 import {
   ask,
   frac,
-  gcd,
   gridIn,
   holds,
+  lcm,
   math,
   move,
   multiSelect,
   near,
   numericChoice,
   slip,
+  sum,
   t,
   valueOf,
 } from '../../kit/index.js';
@@ -21,6 +22,7 @@ import {
   degrees,
   letteredCrossings,
   letteredSizes,
+  middleLetter,
   straightLine,
   twoCrossings,
   verticalAngles,
@@ -175,7 +177,7 @@ export const templates = [
         prompt: t`In the figure, two lines intersect. ${ask.valueOf('x')}`,
         figure: {
           ...linesThroughO({ AB: size / 2, CD: -size / 2 }),
-          description: t`At a crossing, the left angle is ${degrees(size)} and the right angle is ${label}.`,
+          description: t`At a crossing, the angle on the left is ${degrees(size)} and the angle on the right is ${label}.`,
           angles: [
             { of: 'BOD', label: size },
             { of: 'AOC', label },
@@ -331,7 +333,10 @@ export const templates = [
           [x, slip.otherValue('x', math`2x + ${gap}`)],
           [180 - top, t`That is the marked angle at \(P\).`],
         ],
-        hints: [thirdLine, t`${alternateAngles} Write each part using \(x\).`],
+        hints: [
+          t`${middleLetter} ${thirdLine}`,
+          t`${alternateAngles} Write each part using \(x\).`,
+        ],
         steps: [
           thirdLine,
           t`${alternateAngles} So the lower part is \(x\).`,
@@ -352,20 +357,24 @@ export const templates = [
     check: (size, { figure }) => near(size, angleOf(figure, 'PQR')),
   }),
 
-  numericChoice('three-lines-one-point', {
+  gridIn('three-lines-one-point', {
     difficulty: 3,
     build(draw) {
-      const [p, q] = draw.distinct(2, 2, 5);
-      const part = draw.int(10, 24);
-      const [y, z] = [q * part, p * part];
-      const x = 180 - y - z;
-      const swapped = x + y - (z * p) / q;
-      draw.require(
-        gcd(p, q) === 1 && Math.min(x, y, z) >= 30 && Number.isInteger(swapped) && swapped > 0,
+      const shares = draw.shuffle(
+        draw.pick([
+          [2, 3, 4],
+          [3, 4, 5],
+          [4, 5, 6],
+          [3, 4, 8],
+        ]),
       );
+      const [x, y, z] = shares.map((share) => (180 * share) / sum(shares));
+      const product = lcm(shares[0], lcm(shares[1], shares[2]));
+      const [p, q, r] = shares.map((share) => product / share);
       const fillTheGap = t`The unmarked angle between \(x^\circ\) and \(y^\circ\) is opposite \(z^\circ\).`;
+      const writeWithX = t`Write \(y\) and \(z\) using \(x\).`;
       return {
-        prompt: t`In the figure, three lines intersect at one point. If \(x + y = ${x + y}\) and \(${p}y = ${q}z\), what is the value of \(x\)?`,
+        prompt: t`In the figure, three lines intersect at one point. If \(${p}x = ${q}y = ${r}z\), what is the value of \(x\)?`,
         figure: {
           ...linesThroughO({ AB: 0, CD: x, EF: x + z }),
           description: t`Six angles surround a point. Every second one is marked: \(x^\circ\), \(y^\circ\) and \(z^\circ\).`,
@@ -379,15 +388,23 @@ export const templates = [
         wrong: [
           [y, slip.otherValue('y', 'x')],
           [z, slip.otherValue('z', 'x')],
-          [swapped, t`That swaps the ${p} and the ${q}. In fact, \(y = ${frac(q, p)}z\).`],
+          [
+            2 * x,
+            t`That uses \(360^\circ\), but the three marked angles fill only half of a full turn.`,
+          ],
         ],
-        hints: [fillTheGap, t`${straightLine} Use that to find \(z\) first.`],
+        hints: [t`${fillTheGap} ${straightLine}`, writeWithX],
         steps: [
           t`${fillTheGap} ${verticalAngles}`,
-          [straightLine, math`x + z + y = 180`],
-          [move.substitute(x + y, 'x + y'), math`z = 180 - ${x + y} = ${z}`],
-          [move.substitute(z, 'z'), math`${p}y = ${q}(${z})`, math`y = ${q * z} \div ${p} = ${y}`],
-          [move.substitute(y, 'y'), math`x = ${x + y} - ${y} = ${x}`],
+          [straightLine, math`x + y + z = 180`],
+          [
+            t`${writeWithX} Divide \(${p}x\) by the number in front of each.`,
+            math`y = ${frac(p, q)}x`,
+            math`z = ${frac(p, r)}x`,
+          ],
+          [t`Put those into the sum.`, math`x + ${frac(p, q)}x + ${frac(p, r)}x = 180`],
+          [move.combine, math`${frac(180, x)}x = 180`],
+          [move.multiply(frac(x, 180)), math`x = ${x}`],
         ],
         where: { x, y, z },
       };

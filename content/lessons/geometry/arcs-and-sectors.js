@@ -77,6 +77,9 @@ const arcShare = t`An arc's length is that fraction of the circumference.`;
 const sectorShare = t`A sector's area is that fraction of the circle's area.`;
 const arcMeasure = t`An arc's measure in degrees equals its central angle.`;
 
+const shortWay = t`The minor arc is the shorter way around.`;
+const longWay = t`The major arc is the longer way around.`;
+
 export const worked = {
   steps: [
     {
@@ -103,6 +106,15 @@ export const worked = {
       math: math`\frac{1}{6} \times 324\pi = \changed{54\pi}`,
       caption: t`A slice of a circle is a sector. Yours is one sixth of the area: about 170 square centimeters.`,
       figure: withRadius(18, 60, { sectors: [{ of: 'AOB', label: timesPi(54), fill: true }] }),
+    },
+    {
+      caption: t`Two arcs join \(A\) and \(B\). ${shortWay} ${longWay}`,
+      figure: withRadius(18, 60, {
+        arcs: [
+          { of: 'AOB', label: t`minor arc`, highlight: true },
+          { of: 'BOA', label: t`major arc` },
+        ],
+      }),
     },
   ],
 };
@@ -146,7 +158,7 @@ export const templates = [
           [timesPi(2 * radius), wholeCircle],
           [angle, degreesAsLength],
         ],
-        hints: [t`The minor arc is the shorter way around. ${whatShare}`],
+        hints: [t`${shortWay} ${whatShare}`],
         steps: [
           shareStep(angle),
           [circumference, math`2\pi(${radius}) = ${timesPi(2 * radius)}`],
@@ -246,10 +258,8 @@ export const templates = [
       const rest = 360 - angle;
       const major = (minor * rest) / angle;
       draw.require(Number.isInteger(major) && angle >= 60);
-      const longWay = t`The major arc is the longer way around.`;
       return {
-        prompt: t`${centerO} Minor arc \(AB\) has length ${minor}. What is the length of major arc \(AB\)?`,
-        figure: sectorFigure((minor * 180) / (angle * Math.PI), angle),
+        prompt: t`Points \(A\) and \(B\) lie on a circle with center \(O\). ${angleIs('AOB', angle)} Minor arc \(AB\) has length ${minor}. What is the length of major arc \(AB\)?`,
         answer: major,
         wrong: [
           [major + minor, wholeCircle],
@@ -268,8 +278,10 @@ export const templates = [
         ],
       };
     },
-    check: (length, { figure, numbers: [minor] }) =>
-      near(length / minor, arcOf(figure, 'BOA').length / arcOf(figure, 'AOB').length),
+    check(length, { numbers: [angle, minor] }) {
+      const circle = { points: sectorPoints(1, angle) };
+      return near(length / minor, arcOf(circle, 'BOA').length / arcOf(circle, 'AOB').length);
+    },
   }),
 
   numericChoice('angle-from-arc-and-area', {

@@ -91,7 +91,7 @@ export const worked = {
       }),
     },
     {
-      caption: t`Slide the top corner along, and the triangle still fills half. Its base, the side it stands on, is still 16. ${trueHeight}`,
+      caption: t`If the top corner moves sideways, the triangle still fills half. Its base, the side it stands on, is still 16. ${trueHeight}`,
       figure: parkPlan(t`A triangle fills half of the rectangle.`, {
         polygons: ['ABCD', { of: 'ABE', fill: 'rust' }],
         segments: [parkSides[0]],

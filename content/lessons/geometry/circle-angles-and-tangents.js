@@ -22,6 +22,7 @@ import {
   degrees,
   isAngle,
   isLength,
+  middleLetter,
   triangleSum,
 } from '../shared/angleFacts.js';
 import { centerO } from '../shared/circles.js';
@@ -147,10 +148,6 @@ export const review = {
 };
 
 const findRightAngle = t`There is a right angle that is not marked. Where is it?`;
-const measuresAngle =
-  (name) =>
-  (size, { figure }) =>
-    near(size, angleOf(figure, name));
 
 /** How far from the center a tangent line is, `angle` degrees around from where it touches. */
 const reachOfTangent = (radius, angle) => radius / Math.cos((angle * Math.PI) / 180);
@@ -175,7 +172,9 @@ export const templates = [
           ],
           [180 - known, t`That subtracts from \(180^\circ\). ${inscribedHalf}`],
         ],
-        hints: [t`Which angle has its corner at the center, and which on the circle?`],
+        hints: [
+          t`${middleLetter} Which angle has its corner at the center, and which on the circle?`,
+        ],
         steps: [
           t`Angle \(AOB\) is central and angle \(ACB\) is inscribed. Both open onto arc \(AB\).`,
           [
@@ -218,7 +217,7 @@ export const templates = [
         ],
       };
     },
-    check: measuresAngle('APO'),
+    check: (size, { figure }) => near(size, angleOf(figure, 'APO')),
   }),
 
   matchPairs('chase-the-angles', {
@@ -311,17 +310,7 @@ export const templates = [
       const major = 360 - central;
       const farArc = t`Angle \(ACB\) opens onto the major arc, which does not contain \(C\).`;
       return {
-        prompt: t`${centerO} Lines \(PA\) and \(PB\) are tangent to the circle at \(A\) and \(B\). Point \(C\) lies on minor arc \(AB\). ${askAngle('ACB')}`,
-        figure: circleFigure(
-          angleIs('APB', atP),
-          {
-            A: polar(5, central / 2),
-            B: polar(5, -central / 2),
-            C: polar(5, 10),
-            P: [reachOfTangent(5, central / 2), 0],
-          },
-          { dots: 'OC', segments: ['PA', 'PB', 'CA', 'CB'], angles: [{ of: 'APB', label: atP }] },
-        ),
+        prompt: t`Lines \(PA\) and \(PB\) are tangent at \(A\) and \(B\) to a circle with center \(O\). ${angleIs('APB', atP)} Point \(C\) lies on minor arc \(AB\). ${askAngle('ACB')}`,
         answer: major / 2,
         wrong: [
           [central, isAngle('AOB')],
@@ -329,7 +318,7 @@ export const templates = [
           [major, t`That is the measure of the major arc. ${inscribedHalf}`],
           [2 * atP, t`That doubles angle \(P\), which is not an inscribed angle.`],
         ],
-        hints: [t`Draw the radii to \(A\) and \(B\), and find angle \(AOB\).`, farArc],
+        hints: [t`Sketch it. Draw the radii to \(A\) and \(B\), and find angle \(AOB\).`, farArc],
         steps: [
           [
             t`${tangentSquare} The four angles of \(OAPB\) add up to \(360^\circ\).`,
@@ -342,7 +331,12 @@ export const templates = [
         where: { AOB: central },
       };
     },
-    check: measuresAngle('ACB'),
+    check(size, { numbers: [atP] }) {
+      const P = [reachOfTangent(1, 90 - atP / 2), 0];
+      const [A, B] = tangentPoints(P, [0, 0], 1);
+      const sketch = { points: { A, B, C: polar(1, 10), P } };
+      return near(atP, angleOf(sketch, 'APB')) && near(size, angleOf(sketch, 'ACB'));
+    },
   }),
 
   gridIn('two-circles-on-a-line', {

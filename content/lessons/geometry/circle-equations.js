@@ -104,7 +104,7 @@ export const worked = {
       }),
     },
     {
-      caption: t`The truck drives to a new center, \((h, k)\). Watch the signs in the equation.`,
+      caption: t`The truck drives to a new center, \((h, k)\). Move it to \((-3, 2)\), and watch the signs in the equation.`,
       figure: deliveryMap(t`A circle whose center you move.`, {
         curves: ['(x-h)^2+(y-k)^2=25'],
         points: [{ at: ['h', 'k'], coordinates: true }],
@@ -120,7 +120,7 @@ export const worked = {
       }),
     },
     {
-      caption: t`On busy nights, the zone shrinks. ${rightSideIsSquare}`,
+      caption: t`On busy nights, the zone shrinks. ${rightSideIsSquare} Find the radius that makes the right side 4.`,
       figure: deliveryMap(t`A circle whose radius you set.`, {
         curves: ['(x-2)^2+(y-1)^2=r^2'],
         sliders: [{ name: 'r', range: [1, 7], start: 5 }],

@@ -27,6 +27,7 @@ import {
   drawCenter,
   flipsCenter,
   graphIsCircle,
+  isRadius,
   readTheGraph,
   rightSideIsSquare,
   standardForm,
@@ -129,27 +130,6 @@ const hasRadius = (equation, radius, constants) =>
   tracesCircle(equation, centerOf(equation, constants), radius, constants);
 
 export const templates = [
-  mcq('find-the-center', {
-    difficulty: 1,
-    build(draw) {
-      const { center, radius, right, equation } = drawCircle(draw);
-      const [h, k] = center;
-      const notHalved = t`That does not halve the numbers in front of \(x\) and \(y\).`;
-      return {
-        prompt: [equation, t`${graphIsCircle} What is the center of the circle?`],
-        answer: point(h, k),
-        wrong: [
-          [point(-h, -k), flipsCenter],
-          [point(2 * h, 2 * k), notHalved],
-          [point(-2 * h, -2 * k), t`${notHalved} The signs are also reversed.`],
-        ],
-        hints: [completeBoth],
-        steps: [...completingSteps(center, right, radius ** 2), [centerMakesZero, point(h, k)]],
-      };
-    },
-    check: (option, { equations: [equation] }) => near(valueOf(option), centerOf(equation)),
-  }),
-
   gridIn('find-the-radius', {
     difficulty: 1,
     build(draw) {
@@ -179,6 +159,27 @@ export const templates = [
     check: (radius, { equations: [equation] }) => hasRadius(equation, radius),
   }),
 
+  mcq('find-the-center', {
+    difficulty: 2,
+    build(draw) {
+      const { center, radius, right, equation } = drawCircle(draw);
+      const [h, k] = center;
+      const notHalved = t`That does not halve the numbers in front of \(x\) and \(y\).`;
+      return {
+        prompt: [equation, t`${graphIsCircle} What is the center of the circle?`],
+        answer: point(h, k),
+        wrong: [
+          [point(-h, -k), flipsCenter],
+          [point(2 * h, 2 * k), notHalved],
+          [point(-2 * h, -2 * k), t`${notHalved} The signs are also reversed.`],
+        ],
+        hints: [completeBoth],
+        steps: [...completingSteps(center, right, radius ** 2), [centerMakesZero, point(h, k)]],
+      };
+    },
+    check: (option, { equations: [equation] }) => near(valueOf(option), centerOf(equation)),
+  }),
+
   orderSteps('plan-the-moves', {
     difficulty: 2,
     build(draw) {
@@ -189,33 +190,34 @@ export const templates = [
       const scale = draw.int(2, 3);
       const constant = scale * right;
       const takeRoot = t`Take the square root of the right side.`;
+      const doubleIt = t`Double the result.`;
       return {
         prompt: [
-          math`${leftSide(center, scale)} - ${constant} = 0`,
-          t`Put the steps for finding this circle's radius in order.`,
+          math`${leftSide(center, scale)} = ${constant}`,
+          t`Put the steps for finding this circle's diameter in order.`,
         ],
         answer: [
-          move.add(constant).means((side) => side + constant),
           move.divide(scale).means((side) => side / scale),
           t`Add ${center[0] ** 2} and ${center[1] ** 2} to both sides.`.means(
             (side) => side + added,
           ),
           takeRoot.means(Math.sqrt),
+          doubleIt.means((length) => 2 * length),
         ],
         hints: [t`You need a plain \(x^2\) before you can complete the square.`],
         steps: [
-          [move.add(constant), math`${leftSide(center, scale)} = ${constant}`],
           [move.divide(scale), equation],
           ...completingSteps(center, right, radius ** 2),
           [takeRoot, math`\sqrt{${radius ** 2}} = ${radius}`],
+          [t`${isRadius} ${doubleIt}`, math`2 \times ${radius} = ${2 * radius}`],
         ],
       };
     },
-    check: (moves, { equations: [equation] }) =>
-      hasRadius(
-        equation,
-        moves.reduce((side, apply) => apply(side), 0),
-      ),
+    check(moves, { equations: [equation] }) {
+      const rightSide = valueOf(equation.split('=')[1]);
+      const diameter = moves.reduce((side, apply) => apply(side), rightSide);
+      return hasRadius(equation, diameter / 2);
+    },
   }),
 
   numericChoice('area-after-dividing', {

@@ -131,6 +131,7 @@ export const review = {
 };
 
 const SIDES = { AB: 'DE', BC: 'EF', CA: 'FD' };
+const COPIED_CORNERS = { A: 'D', B: 'E', C: 'F' };
 const CORNERS = { A: ['CAB', 'FDE'], B: ['ABC', 'DEF'], C: ['BCA', 'EFD'] };
 
 /** Triangles ABC and DEF, with matching marks on the named sides and angles. */
@@ -214,9 +215,14 @@ export const templates = [
       const points = withCopy(triangleFromAngles('ABC', 45, 65), {
         mirror: draw.pick([true, false]),
       });
+      const [first, second, third] = [
+        ...sides.map((side) => math`${side} = ${SIDES[side]}`),
+        ...corners.map((corner) => math`\angle ${corner} = \angle ${COPIED_CORNERS[corner]}`),
+      ];
+      const description = t`In triangles \(ABC\) and \(DEF\), ${first}, ${second} and ${third}.`;
       return {
         prompt: t`In the figure, matching marks show equal sides and equal angles. Are the marks sufficient to prove that the triangles are congruent?`,
-        figure: { ...markedPair(marked, points, { sides, corners }), notToScale: true },
+        figure: { ...markedPair(description, points, { sides, corners }), notToScale: true },
         answer: verdicts[verdict],
         wrong: Object.keys(verdicts)
           .filter((other) => other !== verdict)

@@ -39,14 +39,13 @@ export const story = {
     backdrop: 'cafe',
     props: [
       {
-        prop: 'box',
+        prop: 'popcornBox',
         at: 20,
-        size: 1.1,
-        color: 'red',
+        size: 1.35,
         label: [t`${10} by ${8} cm`, t`${12} cm tall`],
       },
-      { prop: 'teen', at: 50, look: 5, pose: 'think' },
-      { prop: 'popcorn', at: 80, size: 1.65, label: [t`Radius ${4} cm`, t`${18} cm tall`] },
+      { prop: 'teen', at: 52, look: 5, pose: 'think' },
+      { prop: 'popcornTub', at: 81, size: 1.35, label: [t`Radius ${4} cm`, t`${18} cm tall`] },
     ],
   },
 };

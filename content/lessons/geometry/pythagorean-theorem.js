@@ -39,7 +39,7 @@ import {
 export const needs = ['powers-and-roots', 'area-and-perimeter', 'multiplying-polynomials'];
 
 export const story = {
-  text: t`Your bus is about to leave from the far corner of an open field. You could follow the
+  text: t`Your bus is about to leave from the far corner of a paved plaza. You could follow the
     sidewalk: 80 meters east and then 60 meters north. Or you could run straight
     across. The two routes make a right triangle, which is a triangle with a 90-degree corner. How long is
     the shortcut?`,

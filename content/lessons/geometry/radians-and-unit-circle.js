@@ -80,7 +80,7 @@ export const worked = {
       figure: wheel({ unit: 'radians' }),
     },
     {
-      caption: t`You are \(30^\circ\) short of half a turn. That makes a special triangle with hypotenuse 1 and short leg \(\frac{1}{2}\). You are left of the center, so \(x\) is negative.`,
+      caption: t`You are \(30^\circ\) short of half a turn. That makes a special triangle with hypotenuse 1, short leg \(\frac{1}{2}\) and long leg \(\frac{\sqrt{3}}{2}\). You are left of the center, so \(x\) is negative.`,
       figure: wheel({ unit: 'radians', triangle: true, point: true }),
     },
     {
@@ -98,7 +98,7 @@ export const worked = {
       caption: t`The real wheel is 10 times as large. You traveled about 26 meters, and you are 5 meters above the center.`,
     },
     {
-      caption: t`The Greek letter \(\theta\), theta, names the angle. Ride on, and watch the signs of the cosine and the sine.`,
+      caption: t`The Greek letter \(\theta\), theta, names the angle. Ride on, and find the angle where the sine is \(-1\).`,
       figure: wheel({
         description: t`A point that you move around the unit circle.`,
         unit: 'radians',
@@ -278,14 +278,7 @@ export const templates = [
       const angle = draw.pick([30, 60, ...SPECIAL_ANGLES]);
       const pointAt = (turn) => point(...exactPoint(turn));
       return {
-        prompt: t`Point \(P\) lies on the unit circle at an angle of ${radians(angle)} radians, as shown. What are the coordinates of \(P\)?`,
-        figure: {
-          kind: 'unitCircle',
-          description: t`A point on the unit circle at an angle of ${radians(angle)}.`,
-          angle,
-          unit: 'radians',
-          point: math`P`,
-        },
+        prompt: t`Point \(P\) lies on the unit circle at an angle of ${radians(angle)} radians, measured counterclockwise from the positive \(x\)-axis. What are the coordinates of \(P\)?`,
         answer: pointAt(angle),
         wrong: [
           [pointAt(90 - angle), swapsCoordinates],

@@ -199,7 +199,7 @@ export const templates = [
       const small = rectangle('ABCD', length, width);
       const area = length * width;
       return {
-        prompt: t`The two rectangles shown are similar. Their areas are ${area} and ${area * k ** 2} square units. ${ask.valueOf('x')}`,
+        prompt: t`The two rectangles shown are similar, and the shorter side of each is labeled. Their areas are ${area} and ${area * k ** 2} square units. ${ask.valueOf('x')}`,
         figure: {
           kind: 'geometry',
           description: t`The short side of the smaller rectangle is ${length}. The short side of the larger is \(x\).`,

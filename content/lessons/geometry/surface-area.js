@@ -330,7 +330,7 @@ export const templates = [
     difficulty: 3,
     build(draw) {
       const [r, height] = draw.distinct(2, 2, 12);
-      draw.require(r > 2 && r ** 2 % height === 0);
+      draw.require(r > 2 && r <= 2 * height && r ** 2 % height === 0);
       const half = r * (r + height);
       const writeSurface = t`Write the surface area using \(r\): two circles and the curved side.`;
       return {

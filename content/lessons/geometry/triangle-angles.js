@@ -24,9 +24,9 @@ export const needs = ['angles-and-parallel-lines'];
 
 export const story = {
   text: t`You are putting up a tent on a camping trip. Its door is a triangle made by the ground and
-    two poles of equal length. The poles meet at an angle of 70 degrees at the top. The floor has five
-    equal sides and five equal corners. At what angle does each pole meet the ground? How wide is
-    each corner of the floor?`,
+    two poles of equal length. The poles meet at an angle of 70 degrees at the top. Nearby, a fire
+    pit has five equal sides and five equal corners. At what angle does each pole meet the ground?
+    What is the angle at each corner of the pit?`,
   picture: {
     kind: 'scene',
     description: t`A teenager stands by a tent whose poles meet at 70 degrees.`,
@@ -51,7 +51,7 @@ const tentDoor = (angles, segments = []) => ({
 });
 const baseAngles = (label, highlight) => ['CAB', 'CBA'].map((of) => ({ of, label, highlight }));
 
-const tentFloor = (description, parts) => ({
+const firePit = (description, parts) => ({
   kind: 'geometry',
   description,
   points: regularPolygon('PQRST', 5),
@@ -82,8 +82,8 @@ export const worked = {
     },
     {
       math: math`5 - 2 = \changed{3}`,
-      caption: t`The floor is a polygon: a flat shape with straight sides. Cut it from one corner. You always get two fewer triangles than sides.`,
-      figure: tentFloor(t`A five-sided shape cut into three triangles.`, {
+      caption: t`The pit's outline is a polygon: a flat shape with straight sides. Cut it from one corner. You always get two fewer triangles than sides.`,
+      figure: firePit(t`A five-sided shape cut into three triangles.`, {
         polygons: [
           { of: 'SPQ', fill: 'rust' },
           { of: 'STP', fill: 'blue' },
@@ -98,7 +98,7 @@ export const worked = {
     {
       math: math`540 \div 5 = \changed{108}`,
       caption: t`A polygon with equal sides and equal angles is called regular. Each corner gets an equal share.`,
-      figure: tentFloor(t`A five-sided shape with five equal angles.`, {
+      figure: firePit(t`A five-sided shape with five equal angles.`, {
         angles: ['PQR', 'QRS', 'RST', 'STP', 'TPQ'].map((of) => ({ of, label: 108 })),
       }),
     },

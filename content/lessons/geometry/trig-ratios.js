@@ -80,12 +80,12 @@ export const worked = {
     },
     {
       math: math`\cos 37^\circ \approx 0.8 = \frac{40}{50}`,
-      caption: t`By the Pythagorean theorem, the adjacent leg is about 40. Adjacent divided by hypotenuse is called the cosine.`,
+      caption: t`By the Pythagorean theorem, the adjacent leg is about 40. Adjacent divided by hypotenuse is called the cosine, written \(\cos\).`,
       figure: rope(allSides, ['AB', 'AC']),
     },
     {
       math: math`\tan 37^\circ \approx 0.75 = \frac{30}{40}`,
-      caption: t`Opposite divided by adjacent is called the tangent. It is the slope of the rope.`,
+      caption: t`Opposite divided by adjacent is called the tangent, written \(\tan\). It is the slope of the rope.`,
       figure: rope(allSides, ['BC', 'AB']),
     },
   ],

@@ -13,6 +13,7 @@ export const verticalAngles = t`Vertical angles, opposite each other at a crossi
 export const correspondingAngles = t`With parallel lines, angles in the same position at each crossing are equal.`;
 export const triangleSum = t`The angles of a triangle add up to \(180^\circ\).`;
 
+export const middleLetter = t`When three letters name an angle, the middle one is its corner.`;
 export const askAngle = (name) => t`What is the measure, in degrees, of angle \(${name}\)?`;
 export const askLength = (name) => t`What is the length of \(\overline{${name}}\)?`;
 export const isAngle = (name) => t`That is the measure of angle \(${name}\).`;

@@ -5,6 +5,7 @@ import { food } from './food.js';
 import { instruments } from './instruments.js';
 import { nature } from './nature.js';
 import { places } from './places.js';
+import { popcornPacks } from './popcornPacks.js';
 import { slopes } from './slopes.js';
 import { sports } from './sports.js';
 import { teen } from './teen.js';
@@ -29,6 +30,7 @@ export const props = {
   ...nature,
   ...sports,
   ...food,
+  ...popcornPacks,
   ...containers,
   ...belongings,
   ...instruments,
