@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useWriting } from '@/Components/Common';
 import { DownloadOffer } from '@/Components/Download/DownloadOffer';
@@ -29,6 +30,7 @@ import { TabNavigator } from './TabNavigator';
 const Stack = createStackNavigator();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 const screenOptions = { headerShown: false, cardStyle: { flex: 1 }, cardShadowEnabled: false };
+const stillScreenOptions = { ...screenOptions, animation: 'none' };
 const resuming = (session) => ({
   routes: [
     { name: 'Tabs', params: { screen: 'Tests' } },
@@ -38,6 +40,7 @@ const resuming = (session) => ({
 
 export function RootNavigator() {
   const { direction } = useWriting();
+  const reducedMotion = useReducedMotion();
   const hasProfile = useProfile(Boolean);
   const hasCourse = usePackState((state) => state.complete);
   const [isNewStudent, setIsNewStudent] = useState(false);
@@ -58,7 +61,7 @@ export function RootNavigator() {
     >
       <Stack.Navigator
         initialRouteName={hasProfile ? firstScreen : 'Welcome'}
-        screenOptions={screenOptions}
+        screenOptions={reducedMotion ? stillScreenOptions : screenOptions}
         screenLayout={guardScreen}
       >
         {hasProfile ? (

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { screenReader } from '@/utils/screenReader';
 
 /** Has a screen reader say each new message. iOS has no live regions to do it. */
 export function useAnnouncement(message) {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) screenReader.announce(message);
   }, [message]);
 }

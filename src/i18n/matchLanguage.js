@@ -3,7 +3,8 @@ import { ENGLISH, LANGUAGES } from './languages.js';
 const OLDER_CODES = { tl: 'fil', in: 'id' };
 const TRADITIONAL_REGIONS = ['tw', 'hk', 'mo'];
 
-function closestTo(phoneTag) {
+/** The app's language for one of a phone's tags, or undefined. */
+export function closestTo(phoneTag) {
   const [code, ...details] = phoneTag.toLowerCase().split(/[-_]/);
   if (code === 'zh') {
     const [scriptOrRegion] = details;

@@ -5,6 +5,8 @@ import { getLocales } from 'expo-localization';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { fetch } from 'expo/fetch';
 
+import { speech } from './speech';
+
 async function sha256(bytes) {
   const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
   return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
@@ -20,6 +22,7 @@ export const device = {
   // Backups need to see their progress, which axios reports for uploads only over XMLHttpRequest.
   transferAdapter: 'xhr',
   sha256,
+  speech,
   now: () => Date.now(),
   newId: randomUUID,
   random: Math.random,

@@ -37,6 +37,7 @@ export async function createServices(platform) {
     onRecorded: ledger.onRecorded,
     about: { appVersion: platform.appVersion, privacyUrl: `${platform.apiUrl}/privacy` },
     purchases: platform.purchases,
+    speech: platform.speech,
     packs,
     ...account,
     language,

@@ -69,6 +69,8 @@ function OpenSheet() {
     <Panel
       isDocked
       accessibilityViewIsModal={isExpanded}
+      // A flattened view is no parent of its children, and would miss VoiceOver's escape gesture.
+      collapsable={false}
       onAccessibilityEscape={close}
       style={isExpanded ? [styles.expanded, { top }] : [styles.docked, { height }]}
     />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon } from '@/Components/Common';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/i18n';
 import { colors, space } from '@/theme';
 
@@ -8,6 +9,8 @@ import { colors, space } from '@/theme';
 export function Problem({ error: { code, symbol, limit }, isUnfinished }) {
   const { t } = useTranslation();
   const color = isUnfinished ? colors.softInk : colors.redDark;
+  const message = t(`calculator.errors.${code}`, { symbol, count: limit });
+  useAnnouncement(!isUnfinished && message);
   return (
     <View style={styles.problem}>
       <Icon
@@ -17,12 +20,11 @@ export function Problem({ error: { code, symbol, limit }, isUnfinished }) {
       />
       <AppText
         role={isUnfinished ? undefined : 'alert'}
-        aria-live={isUnfinished ? 'off' : 'polite'}
         variant="support"
         color={color}
         style={styles.text}
       >
-        {t(`calculator.errors.${code}`, { symbol, count: limit })}
+        {message}
       </AppText>
     </View>
   );

@@ -13,7 +13,7 @@ export function Dialog({ icon, tone = 'accent', title, message, onClose, childre
       <WritingRoot>
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centered}>
-            <View style={styles.dialog}>
+            <View collapsable={false} onAccessibilityEscape={onClose} style={styles.dialog}>
               <View style={styles.heading}>
                 {icon && <IconTile round icon={icon} tone={tone} size={64} />}
                 <AppText role="heading" variant="section" centered>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radii, space, tones } from '@/theme';
 
 import { AppText } from './AppText';
@@ -11,11 +12,12 @@ const ICONS = { wrong: 'alert-circle', right: 'checkmark-circle' };
 /** A message that screen readers announce. Children, such as a Retry button, go under it. */
 export function Notice({ text, tone = 'wrong', icon, style, children }) {
   const { ink } = tones[tone];
+  useAnnouncement(text);
   return (
     <Card tone={tone} style={[styles.notice, style]}>
       <View style={styles.row}>
         <Icon name={icon ?? ICONS[tone] ?? 'information-circle'} size={20} color={ink} />
-        <AppText role="alert" aria-live="polite" variant="support" color={ink} style={styles.text}>
+        <AppText role="alert" variant="support" color={ink} style={styles.text}>
           {text}
         </AppText>
       </View>

@@ -27,7 +27,11 @@ export function Sheet({ title, tall, scrollRef, onClose, children }) {
             onPress={onClose}
             style={[!tall && styles.grown, { minHeight: top + space.section }]}
           />
-          <View style={[styles.sheet, tall && styles.grown]}>
+          <View
+            collapsable={false}
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, tall && styles.grown]}
+          >
             <Header title={title}>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </Header>

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useTranslation } from '@/i18n';
 import { MIN_TARGET, OUTLINE, colors, radii, space } from '@/theme';
+import { screenReader } from '@/utils/screenReader';
 
 import { IconButton } from './IconButton';
 import { LeftToRight } from './Direction';
@@ -13,6 +14,8 @@ const RAIL = 8;
 // Less than a scroll view waits for, so a sideways drag is the slider's and an upright one scrolls.
 const DRAG_STARTS = [-3, 3];
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+const valueText = (value) => String(value).replace('-', '−');
 
 /** Takes its action from a ref, so that a drag does not redraw it on every frame. */
 const StepKey = memo(function StepKey({ by, nudgeRef, ...props }) {
@@ -34,10 +37,12 @@ export function Slider({ label, value, min, max, step, onChange, style, children
     const reached = Math.max(0, Math.min(lastNotch, wanted));
     const next = Number((min + reached * step).toFixed(10)) + 0;
     if (next !== value) onChange(next);
+    return next;
   };
   const nudgeRef = useRef(null);
   useEffect(() => {
-    nudgeRef.current = (by) => moveTo(notch + by);
+    // A screen reader stays on the key, where it would not hear the new value.
+    nudgeRef.current = (by) => screenReader.announce(valueText(moveTo(notch + by)));
   });
   const follow = ({ x }) => moveTo(Math.round((((x - THUMB / 2) / travel) * (max - min)) / step));
   const gesture = Gesture.Race(
@@ -64,7 +69,7 @@ export function Slider({ label, value, min, max, step, onChange, style, children
           aria-valuemin={0}
           aria-valuemax={lastNotch}
           aria-valuenow={notch}
-          aria-valuetext={String(value).replace('-', '−')}
+          aria-valuetext={valueText(value)}
           accessibilityActions={ACTIONS}
           onAccessibilityAction={({ nativeEvent }) =>
             moveTo(notch + (nativeEvent.actionName === 'increment' ? 1 : -1))

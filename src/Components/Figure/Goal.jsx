@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon } from '@/Components/Common';
 import { Prose, useSpoken } from '@/Components/Math';
 import { useTranslation } from '@/i18n';
 import { radii, space, tones } from '@/theme';
 import { haptics } from '@/utils/haptics';
+import { screenReader } from '@/utils/screenReader';
 
 /** Something to find with sliders: its `prompt`, and in its place `found` while `isFound`. */
 export function Goal({ prompt, found, isFound }) {
@@ -20,7 +21,7 @@ export function Goal({ prompt, found, isFound }) {
   useEffect(() => {
     if (!isFound) return;
     haptics.success();
-    AccessibilityInfo.announceForAccessibility(words);
+    screenReader.announce(words);
   }, [isFound, words]);
 
   // Both texts take up room all the time, so the sliders never move under a finger.

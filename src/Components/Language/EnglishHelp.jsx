@@ -2,12 +2,16 @@ import { useMemo } from 'react';
 
 import { englishPairs } from '@/course/englishPairs';
 import { useCourse } from '@/hooks/useCourse';
+import { useVoice } from '@/hooks/useReadAloud';
+import { useTranslation } from '@/i18n';
+import { ENGLISH } from '@/i18n/languages';
 import { useEnglishBeside } from '@/stores/useEnglishBeside';
 
 import { EnglishHelpContext, NO_ENGLISH } from './useEnglishHelp';
 
-/** Gives the prose and figures inside it the English and the glossary of a question or a lesson. */
+/** Gives the prose and figures inside it the English, glossary and voice of a question or a lesson. */
 export function EnglishHelp({ question, lesson, children }) {
+  const { language } = useTranslation();
   const course = useCourse();
   const isOn = useEnglishBeside((state) => state.isOn);
 
@@ -22,5 +26,11 @@ export function EnglishHelp({ question, lesson, children }) {
     };
   }, [course, question, lesson, isOn]);
 
-  return <EnglishHelpContext value={help}>{children}</EnglishHelpContext>;
+  const textLanguage = help.isTranslated ? course.language : ENGLISH;
+  const phoneVoice = useVoice(textLanguage);
+  // The words for math come with the interface, so only its language and English can be read out.
+  const voice = [ENGLISH, language].includes(textLanguage) ? phoneVoice : undefined;
+  const value = useMemo(() => ({ ...help, voice }), [help, voice]);
+
+  return <EnglishHelpContext value={value}>{children}</EnglishHelpContext>;
 }

@@ -6,15 +6,16 @@ import { useTranslation } from '@/i18n';
 import { useEnglishBeside } from '@/stores/useEnglishBeside';
 
 import { GlossarySheet } from './GlossarySheet';
+import { ReadAloudButton } from './ReadAloudButton';
 import { useEnglishHelp } from './useEnglishHelp';
 
-/** The row of reading aids under a prompt or a step. Children are further keys for it. */
-export function LanguageTools({ children }) {
+/** The row of reading aids under a prompt or a step. `prose` is what can be read aloud. */
+export function LanguageTools({ prose }) {
   const { t } = useTranslation();
-  const { isTranslated, glossary } = useEnglishHelp();
+  const { isTranslated, glossary, voice } = useEnglishHelp();
   const { isOn, toggle } = useEnglishBeside();
   const [isGlossaryOpen, setGlossaryOpen] = useState(false);
-  if (!isTranslated && glossary.length === 0 && !children) return null;
+  if (!isTranslated && glossary.length === 0 && !voice) return null;
 
   return (
     <View style={styles.tools}>
@@ -41,7 +42,7 @@ export function LanguageTools({ children }) {
           style={styles.tool}
         />
       )}
-      {children}
+      {voice && <ReadAloudButton prose={prose} voice={voice} inEnglish={!isTranslated} />}
       {isGlossaryOpen && <GlossarySheet words={glossary} onClose={() => setGlossaryOpen(false)} />}
     </View>
   );

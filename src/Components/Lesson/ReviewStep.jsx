@@ -4,16 +4,18 @@ import { AppText, Button, Card, Icon, ScreenBody, ScreenFooter } from '@/Compone
 import { LanguageTools } from '@/Components/Language/LanguageTools';
 import { Prose } from '@/Components/Math';
 import { SaveFailure } from '@/Components/Study/SaveFailure';
+import { useReaderFocus } from '@/hooks/useReaderFocus';
 import { useTranslation } from '@/i18n';
 import { colors, radii, space } from '@/theme';
 
 export function ReviewStep({ points, finish }) {
   const { t } = useTranslation();
+  const heading = useReaderFocus();
 
   return (
     <>
       <ScreenBody>
-        <AppText role="heading" variant="section">
+        <AppText ref={heading} role="heading" variant="section">
           {t('lesson.remember')}
         </AppText>
         {points.map(({ text, trap }) => (
@@ -32,7 +34,7 @@ export function ReviewStep({ points, finish }) {
             </View>
           </Card>
         ))}
-        <LanguageTools />
+        <LanguageTools prose={points.map(({ text }) => text).join('\n')} />
       </ScreenBody>
       <ScreenFooter>
         {finish.error && <SaveFailure />}

@@ -4,6 +4,7 @@ import { AppText, Button, ScreenBody, ScreenFooter } from '@/Components/Common';
 import { Figure } from '@/Components/Figure';
 import { LanguageTools } from '@/Components/Language/LanguageTools';
 import { Prose } from '@/Components/Math';
+import { useReaderFocus } from '@/hooks/useReaderFocus';
 import { useOpenLesson } from '@/hooks/useWithCourse';
 import { useTranslation } from '@/i18n';
 import { colors, space } from '@/theme';
@@ -11,16 +12,17 @@ import { colors, space } from '@/theme';
 export function StoryStep({ lesson, title, onDone }) {
   const { t } = useTranslation();
   const openLesson = useOpenLesson();
+  const heading = useReaderFocus();
 
   return (
     <>
       <ScreenBody>
-        <AppText role="heading" variant="section">
+        <AppText ref={heading} role="heading" variant="section">
           {title}
         </AppText>
         <Figure figure={lesson.story.picture} />
         <Prose text={lesson.story.text} variant="prompt" />
-        <LanguageTools />
+        <LanguageTools prose={lesson.story.text} />
         {lesson.needs.length > 0 && (
           <View style={styles.needs}>
             <AppText variant="eyebrow" color={colors.softInk}>

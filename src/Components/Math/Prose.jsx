@@ -17,6 +17,7 @@ const MEDIUM_FONTS = [fonts.body, fonts.headingMedium];
  * Text with math in `\(…\)`, and a paragraph to each line. A paragraph that is only a formula is
  * displayed: centred among other paragraphs, and aligned like text when it is all there is.
  * Its English follows it while the student has that switched on, unless it is set `alone`.
+ * A `ref` is given the first paragraph.
  */
 export const Prose = memo(function Prose({ alone, style, ...props }) {
   const english = useEnglishHelp().shownEnglish.get(props.text);
@@ -33,13 +34,28 @@ export const Prose = memo(function Prose({ alone, style, ...props }) {
   );
 });
 
-function Paragraphs({ text, variant = 'body', color = colors.ink, centered, style, ...props }) {
+function Paragraphs({
+  ref,
+  text,
+  variant = 'body',
+  color = colors.ink,
+  centered,
+  style,
+  ...props
+}) {
   const paragraphs = splitParagraphs(text);
   const look = { variant, color };
 
   if (paragraphs.length === 1) {
     return (
-      <Paragraph text={paragraphs[0]} centered={centered} style={style} {...look} {...props} />
+      <Paragraph
+        ref={ref}
+        text={paragraphs[0]}
+        centered={centered}
+        style={style}
+        {...look}
+        {...props}
+      />
     );
   }
   return (
@@ -47,6 +63,7 @@ function Paragraphs({ text, variant = 'body', color = colors.ink, centered, styl
       {paragraphs.map((paragraph, index) => (
         <Paragraph
           key={index}
+          ref={index === 0 ? ref : undefined}
           text={paragraph}
           centered={centered || Boolean(displayedTex(paragraph))}
           {...look}

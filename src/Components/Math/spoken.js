@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { useTranslation } from '@/i18n';
+import { englishTranslator, useTranslation } from '@/i18n';
 import { speakMath } from '@/typeset/speech';
 import { splitProse } from '@/typeset/splitProse';
 
@@ -20,10 +20,10 @@ export function speakRun({ text, tex, display }, typesetter, t) {
   return readings.get(formula).words;
 }
 
-/** Gives `(prose) => words`, for accessibility labels. */
-export function useSpoken() {
+/** Gives `(prose) => words`, for accessibility labels and reading aloud. */
+export function useSpoken({ inEnglish } = {}) {
   const typesetter = useTypesetter();
-  const { t } = useTranslation();
+  const { t } = useTranslation((translator) => (inEnglish ? englishTranslator : translator));
   return useCallback(
     (prose) =>
       splitProse(prose)

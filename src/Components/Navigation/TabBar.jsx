@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Key } from '@/Components/Common';
 import { useBackupNeedsAttention } from '@/hooks/useBackup';
@@ -12,6 +12,8 @@ const ICONS = {
   Progress: 'stats-chart',
   Profile: 'person',
 };
+// iOS has no tab trait, and would read a tab as plain text.
+const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
@@ -28,7 +30,7 @@ export function TabBar({ state, navigation, insets }) {
           return (
             <Key
               key={key}
-              role="tab"
+              role={TAB_ROLE}
               label={detail ? t('common.titleAndDetail', { title, detail }) : title}
               aria-selected={selected}
               tone={null}

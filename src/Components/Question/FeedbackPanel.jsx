@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { AppText, Button, Icon, IconButton, Pill, ScreenFooter } from '@/Components/Common';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useReaderFocus } from '@/hooks/useReaderFocus';
 import { useTranslation } from '@/i18n';
 import { gradeResponse } from '@/rules/questionTypes';
 import { useCalculatorStore } from '@/stores/useCalculatorStore';
@@ -49,7 +49,7 @@ export function FeedbackPanel({ question, response, hidden, reward, extras, noti
   const verdict = gradeResponse(question, response).verdict === 'correct' ? 'correct' : 'wrong';
   const { icon, tone, buttonTone } = VERDICTS[verdict];
   const title = t(`question.feedback.${verdict}`);
-  useAnnouncement(title);
+  const verdictRef = useReaderFocus();
 
   return (
     <View
@@ -60,7 +60,7 @@ export function FeedbackPanel({ question, response, hidden, reward, extras, noti
       <View style={[styles.heading, { backgroundColor: tone.face }]}>
         <Icon name={icon} size={30} color={tone.edge} />
         <View style={styles.verdict}>
-          <AppText role="alert" variant="section" color={tone.ink}>
+          <AppText ref={verdictRef} role="alert" variant="section" color={tone.ink}>
             {title}
           </AppText>
           {reward ? <Pill text={reward} tone="plain" /> : null}

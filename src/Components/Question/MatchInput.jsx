@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { optionsOnSide } from '@/rules/questionTypes';
 import { space, tones } from '@/theme';
+import { screenReader } from '@/utils/screenReader';
 
 import { Instruction } from './Instruction';
 import { OptionKey } from './OptionKey';
@@ -28,6 +29,7 @@ export function MatchInput({ question, response, onChange, revealed }) {
     const released = response.map((other) => (other === id ? null : other));
     setHistory([...history, response]);
     onChange(released.map((other, index) => (index === row ? id : other)));
+    if (id) screenReader.announce(labelOf(lefts[row], optionById(question, id), 'picked'));
   }
 
   function pressLeft(row) {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/Components/Common';
 import { useTranslation } from '@/i18n';
 import { OUTLINE, colors, radii, space } from '@/theme';
+import { screenReader } from '@/utils/screenReader';
 
 import { Instruction } from './Instruction';
 import { Marker } from './Marker';
@@ -24,19 +25,25 @@ function NextPlace({ place }) {
 export function OrderInput({ question, response, onChange, revealed }) {
   const { t, formatNumber } = useTranslation();
   const { say, withState } = useOptionWords();
+  const placedWords = (option, index) =>
+    t('question.option.placed', { place: index + 1, text: say(option) });
+
+  function placeNext(option) {
+    onChange([...response, option.id]);
+    screenReader.announce(placedWords(option, response.length));
+  }
 
   const placed = response.map((id, index) => {
     const option = optionById(question, id);
     const verdict = question.answer[index] === id ? 'right' : 'wrong';
     const tone = revealed ? verdict : 'picked';
-    const label = t('question.option.placed', { place: index + 1, text: say(option) });
     return (
       <OptionKey
         key={id}
         option={option}
         marker={formatNumber(index + 1)}
         tone={tone}
-        label={withState(label, tone)}
+        label={withState(placedWords(option, index), tone)}
         disabled={revealed}
         onPress={() => onChange(response.filter((other) => other !== id))}
       />
@@ -51,7 +58,7 @@ export function OrderInput({ question, response, onChange, revealed }) {
         option={option}
         label={say(option)}
         disabled={revealed}
-        onPress={() => onChange([...response, option.id])}
+        onPress={() => placeNext(option)}
       />
     ));
 

@@ -36,6 +36,12 @@ async function typeAndEnter(entry) {
   await act(async () => fireEvent(field(), 'submitEditing'));
 }
 
+/** The text that a screen reader was last moved to. */
+async function readerPlace() {
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  return AccessibilityInfo.sendAccessibilityEvent.mock.lastCall[0].props.children;
+}
+
 beforeAll(loadTypesetter);
 beforeEach(() => {
   jest.useFakeTimers();
@@ -57,7 +63,7 @@ test.each([
 
   await answer();
   expect(screen.queryByText('Correct')).toBeNull();
-  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  expect(await readerPlace()).not.toBe('Correct');
   await tap('check');
 
   expect(screen.getByText('Correct')).toBeOnTheScreen();
@@ -113,7 +119,20 @@ test('a wrong choice is marked, announced and explained', async () => {
   expect(screen.getByRole('radio', { name: /^C: .*wrong/ })).toBeOnTheScreen();
   expect(screen.getByText('Only like terms can be added.')).toBeOnTheScreen();
   expect(screen.queryByText('The 5 must be divided too.')).toBeNull();
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Not quite');
+  expect(await readerPlace()).toBe('Not quite');
+});
+
+test.each([
+  ['orderSteps', 'a', /^Place 1: /],
+  ['matchPairs', 'r2', /, matched with /],
+])('a screen reader starts %s at the prompt, and hears each move', async (type, id, words) => {
+  const question = { ...sampleQuestions[type], prompt: 'Start here.\nThen read on.' };
+  render(<Host question={question} />);
+  expect(await readerPlace()).toBe('Start here.');
+
+  await pick(id);
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.lastCall[0]).toMatch(words);
 });
 
 test('a trap is explained in whichever form it was entered', async () => {

@@ -5,6 +5,7 @@ import { Card, Direction, ScreenBody } from '@/Components/Common';
 import { Figure } from '@/Components/Figure';
 import { LanguageTools } from '@/Components/Language/LanguageTools';
 import { Prose } from '@/Components/Math';
+import { useReaderFocus } from '@/hooks/useReaderFocus';
 import { useCrowdedByCalculator } from '@/hooks/useRoom';
 import { directionOfText } from '@/i18n/bidi';
 import { radii, space } from '@/theme';
@@ -27,12 +28,13 @@ const INPUTS = {
   matchPairs: { Input: MatchInput },
 };
 
-const Prompt = memo(function Prompt({ question }) {
+const Prompt = memo(function Prompt({ question, takesFocus }) {
+  const start = useReaderFocus();
   return (
     <Card tone="cream" style={styles.prompt}>
       {question.figure && <Figure figure={question.figure} />}
-      <Prose text={question.prompt} variant="prompt" />
-      <LanguageTools />
+      <Prose ref={takesFocus ? start : undefined} text={question.prompt} variant="prompt" />
+      <LanguageTools prose={question.prompt} />
     </Card>
   );
 });
@@ -52,7 +54,7 @@ export function QuestionView({ above, hints = [], submitted, children, ...inputP
     <View key={question.id} testID={`question:${question.id}`} style={styles.view}>
       <ScreenBody {...scrollProps} keyboardShouldPersistTaps="always" contentStyle={styles.body}>
         {above}
-        <Prompt question={question} />
+        <Prompt question={question} takesFocus={!above} />
         {hints.map((hint) => (
           <Hint key={hint} text={hint} onLayout={scrollIntoView} />
         ))}

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/Components/Common';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/i18n';
 import { gradeResponse } from '@/rules/questionTypes';
 import { column, space } from '@/theme';
@@ -25,7 +24,6 @@ export function ResponseProblem({ question, response, submitted }) {
   const { t } = useTranslation();
   const messageKey = messageKeyFor(question, response, submitted);
   const message = messageKey && t(messageKey);
-  useAnnouncement(message);
 
   return message ? (
     <View style={styles.problem}>

@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
 import { column, space } from '@/theme';
+import { screenReader } from '@/utils/screenReader';
 
 import { RewardCard, momentWords, momentsIn } from './RewardCard';
 
@@ -30,7 +31,7 @@ export function Celebrations() {
 
   useEffect(() => {
     if (!moment) return undefined;
-    AccessibilityInfo.announceForAccessibility(t('rewards.announcement', momentWords(moment, t)));
+    screenReader.announce(t('rewards.announcement', momentWords(moment, t)));
     const timer = setTimeout(() => setWaiting((waiting) => waiting.slice(1)), SHOWN_FOR_MS);
     return () => clearTimeout(timer);
   }, [moment, t]);

@@ -7,6 +7,7 @@ import { useTranslation } from '@/i18n';
 import { OUTLINE, colors, radii, space } from '@/theme';
 
 import { StepMath } from './StepMath';
+import { stepAsProse } from './steps';
 
 const INSET = 2 * (space.lg + OUTLINE);
 
@@ -21,7 +22,7 @@ export function StepCard({ steps, index, width, take, still, onOpenCalculator })
         <AppText variant="eyebrow" color={colors.rust} style={styles.position}>
           {t('worked.position', { step: index + 1, total: steps.length })}
         </AppText>
-        <LanguageTools />
+        <LanguageTools prose={stepAsProse(step)} />
       </View>
       <Prose text={step.caption} />
       {step.math && (

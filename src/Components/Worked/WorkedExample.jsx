@@ -11,7 +11,7 @@ import { MAX_COLUMN_WIDTH, space } from '@/theme';
 import { EarlierLines } from './EarlierLines';
 import { StepCard } from './StepCard';
 import { StepControls } from './StepControls';
-import { figureAt, mathAsProse } from './steps';
+import { figureAt, mathAsProse, stepAsProse } from './steps';
 import { useFollowStep } from './useFollowStep';
 
 const TALL_SCREEN = 780;
@@ -23,7 +23,7 @@ export function WorkedExample({ steps, index, onIndexChange, onBack, onDone, onO
   const [replays, setReplays] = useState(0);
   const [returnedTo, setReturnedTo] = useState(null);
   const { scrollRef, follow, letGo } = useFollowStep(`${index} ${replays}`, !reducedMotion);
-  useAnnouncement(spoken(`${steps[index].caption}\n${mathAsProse(steps[index])}`));
+  useAnnouncement(spoken(stepAsProse(steps[index])));
 
   useEffect(() => {
     warmProse(steps.flatMap((step) => [mathAsProse(step), step.caption]));

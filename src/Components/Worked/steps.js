@@ -6,6 +6,8 @@ export const mathAsProse = (step) =>
     .map((tex) => `\\(${tex}\\)`)
     .join('\n');
 
+export const stepAsProse = (step) => `${step.caption}\n${mathAsProse(step)}`;
+
 /** A step with no figure keeps the one before it, and `figure: null` clears it. */
 export const figureAt = (steps, index) =>
   steps.slice(0, index + 1).findLast((step) => step.figure !== undefined)?.figure;

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { insert } from '@/calculator/editing';
@@ -48,19 +48,31 @@ export function Calculation({ tree, angle, color = colors.softInk, style, ...res
   );
 }
 
+/** Gives a function that puts a finished calculation into words. */
+export function useLineWords() {
+  const { t } = useTranslation();
+  const spoken = useSpoken();
+  return useCallback(
+    (line) => {
+      const input = spoken(`\\(${treeTex(line.tree)}\\)`);
+      const result =
+        line.kind === 'number' ? spoken(`\\(${resultTex(line)}\\)`) : t('calculator.undefined');
+      return t('calculator.scientific.line', { input, result });
+    },
+    [spoken, t],
+  );
+}
+
 /** A finished calculation. A tap on it types it again. */
 export const HistoryLine = memo(function HistoryLine({ line }) {
   const { t } = useTranslation();
-  const spoken = useSpoken();
-  const input = spoken(`\\(${treeTex(line.tree)}\\)`);
-  const result =
-    line.kind === 'number' ? spoken(`\\(${resultTex(line)}\\)`) : t('calculator.undefined');
+  const lineWords = useLineWords();
 
   return (
     <LeftToRight style={styles.line}>
       <Key
         tone={null}
-        label={t('calculator.scientific.line', { input, result })}
+        label={lineWords(line)}
         onPress={() => edit((draft) => insert(draft, line.text))}
         style={styles.input}
         faceStyle={styles.face}

@@ -8,12 +8,13 @@ import { AppText, IconButton, LeftToRight } from '@/Components/Common';
 import { useTranslation } from '@/i18n';
 import { textOf, useCalculatorStore } from '@/stores/useCalculatorStore';
 import { colors, space } from '@/theme';
+import { screenReader } from '@/utils/screenReader';
 
 import { Keypad } from '../Keypad/Keypad';
 import { SCIENTIFIC_PAGES } from '../Keypad/keys';
 import { MathField } from '../MathField';
 import { Problem } from '../Problem';
-import { Calculation, HistoryLine } from './HistoryLine';
+import { Calculation, HistoryLine, useLineWords } from './HistoryLine';
 
 const { addToHistory, edit } = useCalculatorStore.getState();
 
@@ -47,6 +48,7 @@ function Preview({ refusedText }) {
 
 export function ScientificTab() {
   const { t } = useTranslation();
+  const lineWords = useLineWords();
   const list = useRef(null);
   const history = useCalculatorStore((state) => state.history);
   const [refusedText, setRefusedText] = useState(null);
@@ -56,9 +58,13 @@ export function ScientificTab() {
     const state = useCalculatorStore.getState();
     const text = textOf(state, ENTRY);
     const result = calculateAfter(state.history, text, state.angle);
-    if (result.kind === 'error') setRefusedText(text);
-    else addToHistory(result);
-  }, []);
+    if (result.kind === 'error') {
+      setRefusedText(text);
+      return;
+    }
+    addToHistory(result);
+    screenReader.announce(lineWords(result));
+  }, [lineWords]);
 
   return (
     <>
@@ -70,7 +76,7 @@ export function ScientificTab() {
         style={styles.paper}
         contentContainerStyle={styles.lines}
       >
-        <View role="log" aria-label={t('calculator.scientific.history')} aria-live="polite">
+        <View role="log" aria-label={t('calculator.scientific.history')}>
           {history.map((line) => (
             <HistoryLine key={line.id} line={line} />
           ))}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, Pill, StatRow } from '@/Components/Common';
 import { Inset } from '@/Components/Progress/Inset';
+import { useReaderFocus } from '@/hooks/useReaderFocus';
 import { XP } from '@/rules/xp';
 import { colors, space } from '@/theme';
 
@@ -9,6 +10,7 @@ import { useTestWords } from '../useTestWords';
 
 export function ScoreBand({ result }) {
   const { t, formatScore } = useTestWords();
+  const score = useReaderFocus();
   const { kind, range, sectionScore, correct, total, timeFactor, secondMix } = result;
   const remarks = [
     timeFactor > 1 && t('exam.result.extendedTime', { factor: timeFactor }),
@@ -22,7 +24,7 @@ export function ScoreBand({ result }) {
 
   return (
     <Card tone="cream">
-      <View accessible>
+      <View ref={score} accessible>
         <AppText variant="eyebrow" color={colors.softInk} centered>
           {t(range ? 'exam.result.estimate' : 'exam.result.yourScore')}
         </AppText>

@@ -4,8 +4,8 @@ import { AppText, IconButton, Key } from '@/Components/Common';
 import { EnglishHelp } from '@/Components/Language/EnglishHelp';
 import { QuestionView } from '@/Components/Question';
 import { useQuestionTimer } from '@/hooks/useActiveTest';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useQuestion, useTestsInEnglish } from '@/hooks/useCourse';
+import { useReaderFocus } from '@/hooks/useReaderFocus';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
 import { colors, lips, radii, space } from '@/theme';
@@ -40,7 +40,7 @@ export function ExamQuestion({ session, isCrossingOut, onToggleCrossingOut }) {
   const { response, crossedOut } = items[position];
   const place = t('exam.questionOf', { number: position + 1, total: items.length });
   useQuestionTimer();
-  useAnnouncement(place);
+  const placeRef = useReaderFocus(position);
   useWarmQuestion(questionIds[position + 1]);
   if (!question) return <MissingQuestion />;
 
@@ -53,7 +53,7 @@ export function ExamQuestion({ session, isCrossingOut, onToggleCrossingOut }) {
             ? t('exam.moduleOfTwo', { module: mix === 'first' ? 1 : 2 })
             : t(`exam.kinds.${kind}.title`)}
         </AppText>
-        <AppText role="heading" variant="header">
+        <AppText ref={placeRef} role="heading" variant="header">
           {place}
         </AppText>
       </View>

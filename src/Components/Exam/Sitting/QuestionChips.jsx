@@ -19,6 +19,8 @@ const Chip = memo(function Chip({ index, answered, flagged, current, onPress }) 
       <Key
         label={flagged ? t('exam.sitting.chip.flagged', { question }) : question}
         aria-current={current}
+        // Phones have no aria-current.
+        accessibilityState={{ selected: current }}
         tone={tone}
         lip={lips.small}
         radius={radii.small}

@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/Components/Common';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTranslation } from '@/i18n';
 import { space } from '@/theme';
 import { haptics } from '@/utils/haptics';
@@ -13,7 +12,6 @@ const SHOWN_FOR_MS = 6000;
 export function TimeWarning() {
   const { t } = useTranslation();
   const [isShown, setShown] = useState(true);
-  useAnnouncement(t('exam.sitting.warning'));
 
   useEffect(() => {
     haptics.medium();
