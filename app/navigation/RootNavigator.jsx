@@ -20,7 +20,10 @@ import { CalculatorScreen } from '../screens/CalculatorScreen';
 import { DownloadScreen } from '../screens/DownloadScreen';
 import { DrillScreen } from '../screens/DrillScreen';
 import { LessonScreen } from '../screens/LessonScreen';
+import { LevelCheckScreen } from '../screens/LevelCheckScreen';
 import { MistakesScreen } from '../screens/MistakesScreen';
+import { PlanScreen } from '../screens/PlanScreen';
+import { QuestionSetScreen } from '../screens/QuestionSetScreen';
 import { TestReviewScreen } from '../screens/TestReviewScreen';
 import { TestScreen } from '../screens/TestScreen';
 import { UnitScreen } from '../screens/UnitScreen';
@@ -76,6 +79,9 @@ export function RootNavigator() {
             />
             <Stack.Screen name="Drill" component={DrillScreen} />
             <Stack.Screen name="Mistakes" component={MistakesScreen} />
+            <Stack.Screen name="QuestionSet" component={QuestionSetScreen} />
+            <Stack.Screen name="LevelCheck" component={LevelCheckScreen} />
+            <Stack.Screen name="Plan" component={PlanScreen} />
             <Stack.Screen name="Test" component={TestScreen} />
             <Stack.Screen name="TestReview" component={TestReviewScreen} />
             <Stack.Screen name="Calculator" component={CalculatorScreen} />

@@ -1,7 +1,7 @@
 import { AppText } from '@/Components/Common';
-import { ContinueCard } from '@/Components/Learn/ContinueCard';
 import { UnitCard } from '@/Components/Learn/UnitCard';
 import { TabScreen } from '@/Components/Navigation/TabScreen';
+import { TodayCard } from '@/Components/Today/TodayCard';
 import { useCourse } from '@/hooks/useCourse';
 import { useProfile } from '@/hooks/useProfile';
 import { useLessonHistory } from '@/hooks/useStored';
@@ -18,7 +18,7 @@ export function LearnScreen({ navigation }) {
   return (
     <TabScreen>
       <AppText variant="hero">{t('learn.greeting', { username })}</AppText>
-      <ContinueCard lessons={catalogue.lessons} history={history} />
+      <TodayCard isFirstVisit={history.length === 0} />
       <AppText role="heading" variant="section">
         {t('learn.units')}
       </AppText>

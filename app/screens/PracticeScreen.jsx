@@ -1,5 +1,6 @@
 import { LinkCard } from '@/Components/Common';
 import { TabScreen } from '@/Components/Navigation/TabScreen';
+import { ReviewLink, TaskLink } from '@/Components/Practice/AdviceLinks';
 import { DrillPicker } from '@/Components/Practice/DrillPicker';
 import { MistakesCard } from '@/Components/Practice/MistakesCard';
 import { useTranslation } from '@/i18n';
@@ -9,6 +10,7 @@ export function PracticeScreen({ navigation }) {
   return (
     <TabScreen>
       <MistakesCard />
+      <ReviewLink />
       <LinkCard
         icon="calculator"
         title={t('practice.calculator.title')}
@@ -16,6 +18,8 @@ export function PracticeScreen({ navigation }) {
         onPress={() => navigation.navigate('Calculator')}
       />
       <DrillPicker />
+      <TaskLink kind="mixed" />
+      <TaskLink kind="levelCheck" />
     </TabScreen>
   );
 }

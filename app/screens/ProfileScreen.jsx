@@ -2,6 +2,7 @@ import { BackupCard } from '@/Components/Backup/BackupCard';
 import { DeletionNotice } from '@/Components/Backup/DeletionNotice';
 import { Card, Section } from '@/Components/Common';
 import { TabScreen } from '@/Components/Navigation/TabScreen';
+import { PlanLink } from '@/Components/Plan/PlanLink';
 import { About } from '@/Components/Profile/About';
 import { CourseCards } from '@/Components/Profile/CourseCards';
 import { DeleteAccount } from '@/Components/Profile/DeleteAccount';
@@ -28,6 +29,7 @@ export function ProfileScreen() {
         />
       </Card>
       <DeletionNotice onlyUnfinished />
+      <PlanLink />
       <Section title={t('backup.title')}>
         <BackupCard profile={profile} />
       </Section>

@@ -3,6 +3,7 @@ import { useDeferredValue } from 'react';
 import { TabScreen } from '@/Components/Navigation/TabScreen';
 import { BadgeGrid } from '@/Components/Progress/BadgeGrid';
 import { LevelCard } from '@/Components/Progress/LevelCard';
+import { ShareProgress } from '@/Components/Progress/ShareProgress';
 import { SkillAccuracy } from '@/Components/Progress/SkillAccuracy';
 import { StudyTimeCard } from '@/Components/Progress/StudyTimeCard';
 import { UnitProgress } from '@/Components/Progress/UnitProgress';
@@ -20,6 +21,7 @@ export function ProgressScreen() {
       <StudyTimeCard study={overview.study} />
       {listsReady && (
         <>
+          <ShareProgress />
           <SkillAccuracy totals={overview.skillTotals} />
           <UnitProgress doneLessonIds={overview.doneLessonIds} />
           <BadgeGrid badges={overview.badges} />

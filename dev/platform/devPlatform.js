@@ -4,10 +4,12 @@ import { Platform } from 'react-native';
 import { device } from '@/platform/device';
 import { createPhoneFiles } from '@/platform/files';
 import { createNetwork } from '@/platform/network';
+import { shareText } from '@/platform/share';
 import { createPhoneTokens } from '@/platform/tokenStore';
 
 import { DEFAULT_API_PORT } from '../ports';
 import { createBrowserFiles } from './browserFiles';
+import { shareInBrowser } from './browserShare';
 import { createBrowserTokens } from './browserTokens';
 import { createFakePurchases } from './fakePurchases';
 import { signInInBrowser, signInOnPhone } from './localSignIn';
@@ -22,6 +24,7 @@ function inBrowser() {
     apiUrl,
     files: createBrowserFiles(),
     tokens: createBrowserTokens(),
+    share: shareInBrowser,
     signIn: () => signInInBrowser(apiUrl),
   };
 }
@@ -33,6 +36,7 @@ function onPhone() {
     apiUrl,
     files: createPhoneFiles(),
     tokens: createPhoneTokens(),
+    share: shareText,
     signIn: () => signInOnPhone(apiUrl),
   };
 }

@@ -5,6 +5,7 @@ import { createPhoneFiles } from './files';
 import { signInWithGoogle } from './google';
 import { createNetwork } from './network';
 import { createPhonePurchases } from './purchases';
+import { shareText } from './share';
 import { createPhoneTokens } from './tokenStore';
 
 const isHttps = (url) => /^https:\/\//i.test(url);
@@ -23,6 +24,7 @@ export function createPhonePlatform({ apiUrl, googleClientIds }) {
     tokens: createPhoneTokens(),
     network: createNetwork(apiUrl),
     signIn: () => signInWithGoogle(clientId),
+    share: shareText,
     purchases: createPhonePurchases(),
   };
 }

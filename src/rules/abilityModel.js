@@ -23,14 +23,28 @@ export function chanceRight(ability, question, guess = chanceOfGuessing(question
   return guess + (1 - guess) * knows;
 }
 
-/** Merges answers that the model cannot tell apart, so a long history costs no more to fit. */
+/** Each sort of answer that the model can tell apart, with its log chance at every ability. */
+const ANSWER_KINDS = [1, 2, 3].flatMap((difficulty) =>
+  ['gridIn', 'choice'].flatMap((type) =>
+    [true, false].map((correct) => ({
+      matches: (answer) =>
+        answer.difficulty === difficulty &&
+        Boolean(answer.correct) === correct &&
+        chanceOfGuessing(answer) === chanceOfGuessing({ type }),
+      logChances: ABILITIES.map((ability) => {
+        const chance = chanceRight(ability, { difficulty, type });
+        return Math.log(correct ? chance : 1 - chance);
+      }),
+    })),
+  ),
+);
+
+/** Merges answers of a kind, so a long history costs little more to fit. */
 function tally(answers) {
-  const kinds = new Map();
-  for (const { difficulty, type, correct, weight = 1 } of answers) {
-    const kind = [difficulty, type === 'gridIn', Boolean(correct)].join();
-    kinds.set(kind, { difficulty, type, correct, weight: weight + (kinds.get(kind)?.weight ?? 0) });
-  }
-  return [...kinds.values()];
+  return ANSWER_KINDS.map(({ matches, logChances }) => ({
+    logChances,
+    weight: sumOf(answers.filter(matches), ({ weight = 1 }) => weight),
+  })).filter(({ weight }) => weight > 0);
 }
 
 /**
@@ -39,12 +53,9 @@ function tally(answers) {
  */
 export function fitAbility(answers, prior = ANY_STUDENT) {
   const kinds = tally(answers);
-  const logChances = ABILITIES.map((ability) => {
-    const evidence = kinds.map((kind) => {
-      const chance = chanceRight(ability, kind);
-      return kind.weight * Math.log(kind.correct ? chance : 1 - chance);
-    });
-    return sumOf(evidence) - ((ability - prior.mean) / prior.sd) ** 2 / 2;
+  const logChances = ABILITIES.map((ability, step) => {
+    const evidence = sumOf(kinds, (kind) => kind.weight * kind.logChances[step]);
+    return evidence - ((ability - prior.mean) / prior.sd) ** 2 / 2;
   });
 
   const peak = Math.max(...logChances);

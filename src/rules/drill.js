@@ -1,5 +1,4 @@
-import { templateIdOf } from '../course/format.js';
-import { leastRecent } from './questionDraw.js';
+import { freshQuestion, questionIdsIn } from './questionDraw.js';
 
 export const DRILL_LENGTH = 10;
 const EASIEST = 1;
@@ -19,7 +18,7 @@ export function drillLevel(results, hardOnly) {
  * `recentIds` the questions met before it, newest first.
  */
 export function nextDrillQuestion({ templates, results, recentIds, hardOnly }, random) {
-  const askedIds = results.map(({ questionId }) => questionId).reverse();
+  const askedIds = results.flatMap(questionIdsIn).reverse();
   const seenIds = [...askedIds, ...recentIds];
   const level = drillLevel(results, hardOnly);
 
@@ -29,8 +28,5 @@ export function nextDrillQuestion({ templates, results, recentIds, hardOnly }, r
     Math.abs(template.difficulty - level) + (isSpent(template) ? spentCost : 0);
   const lowestCost = Math.min(...templates.map(costOf));
   const candidates = templates.filter((template) => costOf(template) === lowestCost);
-
-  const candidateIds = candidates.map(({ id }) => id);
-  const templateId = leastRecent(candidateIds, seenIds.map(templateIdOf), random);
-  return leastRecent(candidates[candidateIds.indexOf(templateId)].questionIds, seenIds, random);
+  return freshQuestion(candidates, seenIds, random);
 }

@@ -2,6 +2,8 @@ import { reshuffleOptions } from './questionTypes.js';
 import { seededRandom } from './random.js';
 
 export const RIGHT_ANSWERS_TO_CLEAR = 2;
+// A long list is cleared in rounds, so that there is always an end in sight.
+export const CLEARED_PER_ROUND = 5;
 const QUESTIONS_BEFORE_A_REPEAT = 3;
 
 function practised(mistake, correct) {

@@ -13,6 +13,16 @@ function byFreshness(ids, recentIds, random) {
   return shuffled(ids, random).sort((a, b) => ageOf(b) - ageOf(a));
 }
 
+/** A result's question, and any like it that were tried straight after. */
+export const questionIdsIn = ({ questionId, extraIds = [] }) => [questionId, ...extraIds];
+
+/** From the template met longest ago, the variant met longest ago. */
+export function freshQuestion(templates, recentIds, random) {
+  const ids = templates.map(({ id }) => id);
+  const templateId = leastRecent(ids, recentIds.map(templateIdOf), random);
+  return leastRecent(templates[ids.indexOf(templateId)].questionIds, recentIds, random);
+}
+
 /** The question ids for one run of a lesson: easy to hard, in variants not met lately. */
 export function drawLessonQuestions(templates, recentIds, random) {
   const ramp = [...templates].sort((a, b) => a.difficulty - b.difficulty);

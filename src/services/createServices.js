@@ -1,5 +1,7 @@
 import { openDatabase } from '@/db/database';
 
+import { createAdviceService } from './advice/adviceService';
+import { createExtrasService } from './advice/extrasService';
 import { createApiClient } from './api/apiClient';
 import { openAccountServices } from './backup/openAccountServices';
 import { openLanguageService } from './languageService';
@@ -23,6 +25,8 @@ export async function createServices(platform) {
   const language = await openLanguageService(shared);
   account.onProgressReplaced(language.reload);
 
+  const practice = createPracticeService(shared);
+  const extras = createExtrasService(shared);
   const tests = createTestService(shared);
   await tests.reload();
   account.onProgressReplaced(tests.reload);
@@ -36,6 +40,7 @@ export async function createServices(platform) {
     onDataChanged: db.onCommit,
     onRecorded: ledger.onRecorded,
     about: { appVersion: platform.appVersion, privacyUrl: `${platform.apiUrl}/privacy` },
+    share: platform.share,
     purchases: platform.purchases,
     speech: platform.speech,
     packs,
@@ -43,7 +48,9 @@ export async function createServices(platform) {
     language,
     profile: createProfileService(shared),
     lessons: createLessonService(shared),
-    practice: createPracticeService(shared),
+    practice,
+    extras,
+    advice: createAdviceService({ ...shared, practice, extras }),
     progress: createProgressService(shared),
     studyClock: createStudyClock(shared),
     tests,

@@ -3,6 +3,7 @@ export * from './Button';
 export * from './Card';
 export * from './Dialog';
 export * from './Direction';
+export * from './DoubleTapGuard';
 export * from './EmptyState';
 export * from './Header';
 export * from './Icon';

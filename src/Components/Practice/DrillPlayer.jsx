@@ -41,8 +41,8 @@ export function DrillPlayer({ drill, onAgain }) {
         question={question}
         save={(answer) => practice.answerDrill(drill, answer)}
         wrongExtras={<LessonLink lessonId={lessonId} />}
-        onDone={(correct) =>
-          setTurn(turnAfter([...results, { questionId, lessonId, difficulty, correct }]))
+        onDone={(correct, extraIds) =>
+          setTurn(turnAfter([...results, { questionId, difficulty, correct, extraIds }]))
         }
       />
     </StudyScreen>

@@ -1,19 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { AppText, Button } from '@/Components/Common';
+import { Button } from '@/Components/Common';
 import { ResultScreen } from '@/Components/Study/ResultScreen';
 import { useTranslation } from '@/i18n';
-import { colors } from '@/theme';
 
 import { DrillClimb } from './DrillClimb';
-import { LessonLink } from './LessonLink';
+import { MissedLessons } from './MissedLessons';
 
 export function DrillSummary({ skillId, results, onAgain }) {
   const { t, formatNumber } = useTranslation();
   const navigation = useNavigation();
   const right = results.filter(({ correct }) => correct);
-  const missed = results.filter(({ correct }) => !correct);
-  const lessonIds = [...new Set(missed.map(({ lessonId }) => lessonId))];
 
   return (
     <ResultScreen
@@ -37,14 +34,7 @@ export function DrillSummary({ skillId, results, onAgain }) {
       }
     >
       <DrillClimb results={results} />
-      {missed.length > 0 && (
-        <AppText variant="support" color={colors.softInk}>
-          {t('practice.drill.missed', { count: missed.length })}
-        </AppText>
-      )}
-      {lessonIds.map((lessonId) => (
-        <LessonLink key={lessonId} lessonId={lessonId} />
-      ))}
+      <MissedLessons results={results} />
     </ResultScreen>
   );
 }

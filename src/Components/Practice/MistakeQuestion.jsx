@@ -1,7 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Pill } from '@/Components/Common';
 import { StudyQuestion } from '@/Components/Study/StudyQuestion';
 import { useQuestion } from '@/hooks/useCourse';
 import { useServices } from '@/hooks/useServices';
@@ -24,21 +22,15 @@ export function MistakeQuestion({ mistake, sessionId, onDone }) {
   const wouldClear = count + 1 === RIGHT_ANSWERS_TO_CLEAR;
 
   return (
-    <>
-      {count > 0 && <Pill icon="checkmark" tone="right" text={tally(count)} style={styles.tally} />}
-      <StudyQuestion
-        question={question}
-        save={(answer) => practice.answerMistake({ sessionId, mistakeId }, answer)}
-        rightReward={
-          wouldClear ? t('practice.mistakes.reward', { xp: XP.mistakeCleared }) : tally(count + 1)
-        }
-        wrongExtras={<LessonLink lessonId={question.lessonId} />}
-        onDone={onDone}
-      />
-    </>
+    <StudyQuestion
+      question={question}
+      pill={count > 0 && { icon: 'checkmark', tone: 'right', text: tally(count) }}
+      save={(answer) => practice.answerMistake({ sessionId, mistakeId }, answer)}
+      rightReward={
+        wouldClear ? t('practice.mistakes.reward', { xp: XP.mistakeCleared }) : tally(count + 1)
+      }
+      wrongExtras={<LessonLink lessonId={question.lessonId} />}
+      onDone={onDone}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  tally: { alignSelf: 'center', flexShrink: 0 },
-});

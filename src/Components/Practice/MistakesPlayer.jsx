@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Button } from '@/Components/Common';
+import { Button, Screen } from '@/Components/Common';
 import { ResultScreen } from '@/Components/Study/ResultScreen';
 import { StudyHeader } from '@/Components/Study/StudyHeader';
 import { StudyScreen } from '@/Components/Study/StudyScreen';
+import { useOpened } from '@/hooks/useOpened';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
-import { queueAfter } from '@/rules/mistakes';
+import { CLEARED_PER_ROUND, queueAfter } from '@/rules/mistakes';
 import { XP } from '@/rules/xp';
 
 import { MistakeQuestion } from './MistakeQuestion';
-
-// A long list is cleared in rounds, so that there is always an end in sight.
-const CLEARED_PER_ROUND = 5;
 
 export function MistakesPlayer({ mistakes, onAgain }) {
   const { t } = useTranslation();
@@ -23,7 +21,7 @@ export function MistakesPlayer({ mistakes, onAgain }) {
   const cleared = mistakes.length - queue.length;
   const [mistake] = queue;
 
-  if (cleared === goal) return <Summary cleared={cleared} left={queue.length} onAgain={onAgain} />;
+  if (cleared === goal) return <Summary cleared={cleared} onAgain={onAgain} />;
   return (
     <StudyScreen>
       <StudyHeader
@@ -41,9 +39,14 @@ export function MistakesPlayer({ mistakes, onAgain }) {
   );
 }
 
-function Summary({ cleared, left, onAgain }) {
+function Summary({ cleared, onAgain }) {
   const { t, formatNumber } = useTranslation();
   const navigation = useNavigation();
+  // A question tried after a miss may have opened a mistake that this sitting never queued.
+  const { opened: open, error } = useOpened(({ practice }) => practice.openMistakes());
+  if (error) throw error;
+  if (!open) return <Screen />;
+  const left = open.length;
 
   return (
     <ResultScreen

@@ -4,15 +4,25 @@ import { AppText, Icon, Key, ProgressBar } from '@/Components/Common';
 import { useTranslation } from '@/i18n';
 import { colors, lips, space } from '@/theme';
 
+import { RatingPill } from './RatingPill';
+
 /** A tappable row with a count and, once there is a `share`, its bar and percentage. */
-export function BarRow({ title, detail, share, gradient, ...props }) {
-  const { formatPercent } = useTranslation();
+export function BarRow({ label, title, detail, rating, share, gradient, ...props }) {
+  const { t, formatPercent } = useTranslation();
   const hasBar = share !== undefined;
+  const spoken = rating
+    ? t('common.titleAndDetail', { title: label, detail: t(`plan.mastery.${rating}`) })
+    : label;
 
   return (
-    <Key lip={lips.small} faceStyle={styles.face} {...props}>
+    <Key label={spoken} lip={lips.small} faceStyle={styles.face} {...props}>
       <View aria-hidden style={styles.words}>
-        <AppText variant="label">{title}</AppText>
+        <View style={styles.heading}>
+          <AppText variant="label" style={styles.title}>
+            {title}
+          </AppText>
+          {rating && <RatingPill rating={rating} />}
+        </View>
         {hasBar && <ProgressBar share={share} gradient={gradient} height={14} />}
         <View style={styles.figures}>
           <AppText variant="support" color={colors.softInk} style={styles.detail}>
@@ -29,6 +39,8 @@ export function BarRow({ title, detail, share, gradient, ...props }) {
 const styles = StyleSheet.create({
   face: { flexDirection: 'row', gap: space.sm, padding: space.md },
   words: { flex: 1, gap: space.xs },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  title: { flexGrow: 1, flexShrink: 1 },
   figures: { flexDirection: 'row', gap: space.sm },
   detail: { flex: 1 },
 });

@@ -1,15 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
-import { Button, Section } from '@/Components/Common';
+import { AppText, Button, Section, SegmentedControl } from '@/Components/Common';
 import { SkillRow } from '@/Components/Practice/SkillRow';
 import { useCourse } from '@/hooks/useCourse';
+import { useStored } from '@/hooks/useStored';
 import { useStartDrill } from '@/hooks/useWithCourse';
 import { useTranslation } from '@/i18n';
+import { colors } from '@/theme';
+
+import { LessonMastery } from './LessonMastery';
 
 export function SkillAccuracy({ totals }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const startDrill = useStartDrill();
+  const ratings = useStored('skillRatings', ({ advice }) => advice.skillRatings());
+  const [byLesson, setByLesson] = useState(false);
   const rows = useCourse()
     .catalogue.skills.map((skill) => ({
       skill,
@@ -17,15 +24,9 @@ export function SkillAccuracy({ totals }) {
     }))
     .filter(({ total }) => total);
 
-  return (
-    <Section
-      title={t('progress.skills.title')}
-      note={t(rows.length > 0 ? 'progress.skills.note' : 'progress.skills.none')}
-    >
-      {rows.map(({ skill, total }) => (
-        <SkillRow key={skill.id} skill={skill} total={total} onPress={() => startDrill(skill.id)} />
-      ))}
-      {rows.length === 0 && (
+  if (rows.length === 0) {
+    return (
+      <Section title={t('progress.skills.title')} note={t('progress.skills.none')}>
         <Button
           compact
           tone="plain"
@@ -33,6 +34,35 @@ export function SkillAccuracy({ totals }) {
           title={t('progress.skills.pickDrill')}
           onPress={() => navigation.navigate('Practice')}
         />
+      </Section>
+    );
+  }
+  return (
+    <Section title={t('progress.skills.title')} note={t('plan.mastery.about')}>
+      <SegmentedControl
+        label={t('progress.skills.title')}
+        options={[
+          { value: false, title: t('plan.mastery.bySkill') },
+          { value: true, title: t('plan.mastery.byLesson') },
+        ]}
+        value={byLesson}
+        onChange={setByLesson}
+      />
+      <AppText variant="support" color={colors.softInk}>
+        {t(byLesson ? 'plan.mastery.lessonNote' : 'progress.skills.note')}
+      </AppText>
+      {byLesson ? (
+        <LessonMastery />
+      ) : (
+        rows.map(({ skill, total }) => (
+          <SkillRow
+            key={skill.id}
+            skill={skill}
+            total={total}
+            rating={ratings?.[skill.id]}
+            onPress={() => startDrill(skill.id)}
+          />
+        ))
       )}
     </Section>
   );

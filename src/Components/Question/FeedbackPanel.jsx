@@ -1,7 +1,15 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 
-import { AppText, Button, Icon, IconButton, Pill, ScreenFooter } from '@/Components/Common';
+import {
+  AppText,
+  Button,
+  DoubleTapGuard,
+  Icon,
+  IconButton,
+  Pill,
+  ScreenFooter,
+} from '@/Components/Common';
 import { useReaderFocus } from '@/hooks/useReaderFocus';
 import { useTranslation } from '@/i18n';
 import { gradeResponse } from '@/rules/questionTypes';
@@ -15,33 +23,35 @@ const VERDICTS = {
   wrong: { icon: 'close-circle', tone: tones.wrong, buttonTone: 'rust' },
 };
 const MOST_OF_SCREEN = 0.6;
-const DOUBLE_TAP_MS = 400;
 
-/** It appears where Check was, so it lets the second tap of a double tap pass before it wakes. */
-function ContinueButton(props) {
+function NextSteps({ sideAction, ...continueProps }) {
   const { t } = useTranslation();
   const button = useRef(null);
-  const [isAwake, setAwake] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      setAwake(true);
-      button.current.focus();
-    }, DOUBLE_TAP_MS);
-    return () => {
-      clearTimeout(timer);
-      setAwake(false);
-    };
-  }, []);
 
   return (
-    <View style={!isAwake && styles.asleep}>
-      <Button ref={button} testID="continue" title={t('common.continue')} {...props} />
-    </View>
+    <DoubleTapGuard onWake={() => button.current.focus()} style={styles.actions}>
+      {sideAction}
+      <Button
+        ref={button}
+        testID="continue"
+        title={t('common.continue')}
+        style={styles.continue}
+        {...continueProps}
+      />
+    </DoubleTapGuard>
   );
 }
 
-export function FeedbackPanel({ question, response, hidden, reward, extras, notice, onContinue }) {
+export function FeedbackPanel({
+  question,
+  response,
+  hidden,
+  reward,
+  extras,
+  notice,
+  sideAction,
+  onContinue,
+}) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const [isOpen, setOpen] = useState(true);
@@ -86,7 +96,7 @@ export function FeedbackPanel({ question, response, hidden, reward, extras, noti
       {!calculatorIsOpen && (
         <ScreenFooter>
           {notice}
-          <ContinueButton tone={buttonTone} onPress={onContinue} />
+          <NextSteps sideAction={sideAction} tone={buttonTone} onPress={onContinue} />
         </ScreenFooter>
       )}
     </View>
@@ -120,5 +130,6 @@ const styles = StyleSheet.create({
   },
   scroll: { borderBottomWidth: 1, borderColor: colors.cream4 },
   body: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
-  asleep: { pointerEvents: 'none', userSelect: 'none' },
+  actions: { flexDirection: 'row', gap: space.md },
+  continue: { flex: 1 },
 });

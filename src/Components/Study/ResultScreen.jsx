@@ -20,9 +20,11 @@ export function ResultScreen({ title, message, stats, actions, children }) {
             {message}
           </AppText>
         </View>
-        <Card style={styles.stats}>
-          <StatRow stats={stats} variant="hero" />
-        </Card>
+        {stats && (
+          <Card style={styles.stats}>
+            <StatRow stats={stats} variant="hero" />
+          </Card>
+        )}
         {children}
       </ScreenBody>
       <ScreenFooter>{actions}</ScreenFooter>

@@ -1,19 +1,63 @@
 import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Pill } from '@/Components/Common';
 import { EnglishHelp } from '@/Components/Language/EnglishHelp';
 import { PracticeQuestion } from '@/Components/Question';
+import { useQuestion } from '@/hooks/useCourse';
 import { useServices } from '@/hooks/useServices';
-import { gradeResponse } from '@/rules/questionTypes';
+import { useTranslation } from '@/i18n';
 
 import { SaveFailure } from './SaveFailure';
+import { TryOneLikeIt } from './TryOneLikeIt';
+import { useAnswerMaker } from './useAnswerMaker';
 
 /**
- * One question of a lesson, drill or sitting of mistakes; give it a `key`. Feedback shows at once,
- * while `save(answer)` runs, and Continue goes on only when that has succeeded.
+ * One question of a lesson, drill or sitting of mistakes; give it a `key`. A miss can be followed by
+ * others like it, which are saved apart. `onDone(correct, extraIds)` tells how the first one went.
  */
-export function StudyQuestion({ question, savedAnswer, save, rightReward, wrongExtras, onDone }) {
-  const { newId, studyClock } = useServices();
-  const [start] = useState(() => ({ id: newId(), seconds: studyClock.seconds() }));
+export function StudyQuestion({ pill, onDone, ...props }) {
+  const { t } = useTranslation();
+  const { extras } = useServices();
+  const [extraIds, setExtraIds] = useState([]);
+  const extraId = extraIds.at(-1);
+  const tryExtra = (questionId) => setExtraIds([...extraIds, questionId]);
+  const shownPill = extraId ? { icon: 'sparkles', text: t('plan.review.sameIdea') } : pill;
+
+  return (
+    <>
+      {shownPill && <Pill {...shownPill} style={styles.pill} />}
+      {extraId ? (
+        <ExtraQuestion
+          key={extraId}
+          questionId={extraId}
+          save={extras.answer}
+          wrongExtras={props.wrongExtras}
+          onTryExtra={tryExtra}
+          onDone={() => onDone(false, extraIds)}
+        />
+      ) : (
+        <SavedQuestion {...props} onTryExtra={tryExtra} onDone={onDone} />
+      )}
+    </>
+  );
+}
+
+function ExtraQuestion({ questionId, ...props }) {
+  return <SavedQuestion question={useQuestion(questionId)} {...props} />;
+}
+
+/** Feedback shows at once, while `save(answer)` runs. The student goes on when that has succeeded. */
+function SavedQuestion({
+  question,
+  savedAnswer,
+  save,
+  rightReward,
+  wrongExtras,
+  onTryExtra,
+  onDone,
+}) {
+  const answerWith = useAnswerMaker(question);
   const [answer, setAnswer] = useState(savedAnswer);
   const [failed, setFailed] = useState(false);
   const saved = useRef(Boolean(savedAnswer));
@@ -28,9 +72,7 @@ export function StudyQuestion({ question, savedAnswer, save, rightReward, wrongE
   }
 
   function check(response) {
-    const correct = gradeResponse(question, response).verdict === 'correct';
-    const secondsSpent = studyClock.seconds() - start.seconds;
-    const newAnswer = { id: start.id, question, response, correct, secondsSpent };
+    const newAnswer = answerWith(response);
     setAnswer(newAnswer);
     saved.current = store(newAnswer);
   }
@@ -39,10 +81,13 @@ export function StudyQuestion({ question, savedAnswer, save, rightReward, wrongE
     saved.current = store(answer);
   }
 
-  async function goOn() {
+  async function onceSaved(goOn) {
     if (failed) retry();
-    if (await saved.current) onDone(answer.correct);
+    if (await saved.current) goOn();
   }
+
+  const isWrong = answer?.correct === false;
+  const tryExtra = (questionId) => onceSaved(() => onTryExtra(questionId));
 
   return (
     <EnglishHelp question={question}>
@@ -50,11 +95,16 @@ export function StudyQuestion({ question, savedAnswer, save, rightReward, wrongE
         question={question}
         checkedResponse={answer?.response}
         onCheck={check}
-        onContinue={goOn}
+        onContinue={() => onceSaved(() => onDone(answer.correct))}
         reward={answer?.correct ? rightReward : undefined}
-        extras={answer?.correct === false ? wrongExtras : undefined}
+        extras={isWrong && wrongExtras}
+        sideAction={isWrong && <TryOneLikeIt questionId={question.id} onTry={tryExtra} />}
         notice={failed && <SaveFailure onRetry={retry} />}
       />
     </EnglishHelp>
   );
 }
+
+const styles = StyleSheet.create({
+  pill: { alignSelf: 'center', flexShrink: 0 },
+});
