@@ -14,7 +14,8 @@ export function createLessonChooser({ catalogue, mastery, doneIds, restingIds })
   const isFree = (lesson) => !takenIds.has(lesson.id);
   const isNew = (lesson) => isFree(lesson) && !doneIds.includes(lesson.id);
   const isBelow = (rating, lesson) => mastery.ofLesson(lesson).mean < LEAST_ABILITY[rating];
-  const isUntried = (lesson) => !mastery.skillIdsMet.includes(lesson.skillId);
+  const isUnknown = (lesson) =>
+    !mastery.isLevelKnown && !mastery.skillIdsMet.includes(lesson.skillId);
 
   function isStruggle(lesson) {
     const { missed, correct } = mastery.ofLesson(lesson);
@@ -24,7 +25,7 @@ export function createLessonChooser({ catalogue, mastery, doneIds, restingIds })
   /** A lesson that keeps going wrong asks more of what it builds on than one not yet tried. */
   function holdsBack(need, lesson) {
     if (isStruggle(need)) return isStruggle(lesson);
-    if (isUntried(need)) return isNew(need) && isBelow('strong', need);
+    if (isUnknown(need)) return isNew(need) && isBelow('strong', need);
     return isNew(need) && isBelow(isStruggle(lesson) ? 'solid' : 'growing', need);
   }
 

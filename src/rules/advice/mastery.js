@@ -12,6 +12,7 @@ const SPREAD = { skill: 1.2, lesson: 0.7 };
 // A much-drilled skill must not speak for the whole student.
 const MOST_WEIGHT_PER_SKILL = 3;
 const WEIGHT_TO_TELL = 3;
+const SKILLS_THAT_SHOW_A_LEVEL = 10;
 
 export const LEAST_ABILITY = { strong: 1.2, solid: 0.3, growing: -0.6, needsWork: -Infinity };
 
@@ -71,7 +72,13 @@ export function assessMastery(answers, today) {
     return standingFrom(weigh(byLesson.get(id), 'lesson'), prior);
   });
 
-  return { overall, ofSkill, ofLesson, skillIdsMet: [...bySkill.keys()] };
+  return {
+    overall,
+    ofSkill,
+    ofLesson,
+    skillIdsMet: [...bySkill.keys()],
+    isLevelKnown: bySkill.size >= SKILLS_THAT_SHOW_A_LEVEL,
+  };
 }
 
 /** The skills known to be short of solid, weakest first. */

@@ -19,7 +19,6 @@ import {
 } from './suggestions.js';
 
 const DAYS_BEFORE_A_RETAKE = 3;
-const SKILLS_THAT_SHOW_A_LEVEL = 10;
 const MISTAKES_WORTH_A_ROUND = 3;
 const TEST_DAY_LESSONS_FROM_DAYS_LEFT = 14;
 
@@ -46,7 +45,7 @@ function pausedLesson({ catalogue, history: [last] }, student) {
 
 /** Work that tells the advice more: first the level check, then a mixed set on each day of study. */
 function survey({ answers, today, levelCheckedAt }, { mastery }) {
-  if (!levelCheckedAt && mastery.skillIdsMet.length < SKILLS_THAT_SHOW_A_LEVEL) {
+  if (!levelCheckedAt && !mastery.isLevelKnown) {
     return { kind: 'levelCheck', questions: MOST_CHECK_QUESTIONS };
   }
   const skillIds = answers.filter(({ date }) => date === today).map(({ skillId }) => skillId);
