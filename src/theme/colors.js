@@ -9,6 +9,7 @@ export const colors = {
   fieldOutline: '#8a7455',
   softInk: '#55442a',
   ink: '#231a0d',
+  veil: 'rgba(255, 255, 255, 0.8)',
   scrim: 'rgba(35, 26, 13, 0.55)',
 
   rust: '#9f4200',

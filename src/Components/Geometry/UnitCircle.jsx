@@ -40,7 +40,6 @@ function AngleControls({ figure, angle, onChange }) {
           <Formula tex={`\\theta=${size}`} size={16} display={false} />
         </View>
       </Slider>
-      {figure.goal && <Goal {...figure.goal} isFound={goalAngles(figure).includes(angle)} />}
     </>
   );
 }
@@ -54,6 +53,7 @@ export function UnitCircle({ figure, width, measure }) {
   );
   return (
     <View style={[styles.figure, { width }]}>
+      {figure.goal && <Goal {...figure.goal} isFound={goalAngles(figure).includes(angle)} />}
       <Drawing drawing={drawing} description={figure.description} step={figure} />
       {figure.slider && (
         <AngleControls

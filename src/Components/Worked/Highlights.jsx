@@ -7,6 +7,8 @@ import { colors } from '@/theme';
 import { findChanges } from '@/typeset/planMove';
 
 const PADDING_EMS = { x: 0.1, y: 0.16 };
+// No tile is shorter than a digit. Close under a minus sign, the lip would make it an equals sign.
+const DIGIT_EMS = 0.75;
 const RADIUS_EMS = 0.22;
 const LIP = 2.5;
 const BLEED = 16;
@@ -17,11 +19,12 @@ export function Highlights({ formula, size }) {
   return (
     <Svg width={width + 2 * BLEED} height={above + below + 2 * BLEED} style={styles.canvas}>
       {findChanges(formula).map(({ left, right, top, bottom }, index) => {
-        const y = BLEED + above + (top - PADDING_EMS.y) * size;
+        const height = Math.max(bottom - top, DIGIT_EMS) + 2 * PADDING_EMS.y;
+        const y = BLEED + above + ((top + bottom - height) / 2) * size;
         const tile = {
           x: BLEED + (left - PADDING_EMS.x) * size,
           width: (right - left + 2 * PADDING_EMS.x) * size,
-          height: (bottom - top + 2 * PADDING_EMS.y) * size,
+          height: height * size,
           rx: RADIUS_EMS * size,
         };
         return (

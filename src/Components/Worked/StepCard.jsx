@@ -12,12 +12,12 @@ import { stepAsProse } from './steps';
 const INSET = 2 * (space.lg + OUTLINE);
 
 /** One step, `width` points wide: its caption over its math. A new `take` plays the move again. */
-export function StepCard({ steps, index, width, take, still, onOpenCalculator }) {
+export function StepCard({ ref, steps, index, width, take, still, onOpenCalculator }) {
   const { t } = useTranslation();
   const step = steps[index];
 
   return (
-    <Card testID="worked-step" style={styles.card}>
+    <Card ref={ref} testID="worked-step" style={styles.card}>
       <View style={styles.heading}>
         <AppText variant="eyebrow" color={colors.rust} style={styles.position}>
           {t('worked.position', { step: index + 1, total: steps.length })}

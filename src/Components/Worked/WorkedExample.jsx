@@ -22,7 +22,10 @@ export function WorkedExample({ steps, index, onIndexChange, onBack, onDone, onO
   const reducedMotion = useReducedMotion();
   const [replays, setReplays] = useState(0);
   const [returnedTo, setReturnedTo] = useState(null);
-  const { scrollRef, follow, letGo } = useFollowStep(`${index} ${replays}`, !reducedMotion);
+  const { scrollRef, cardRef, follow, letGo } = useFollowStep(
+    `${index} ${replays}`,
+    !reducedMotion,
+  );
   useAnnouncement(spoken(stepAsProse(steps[index])));
 
   useEffect(() => {
@@ -45,6 +48,19 @@ export function WorkedExample({ steps, index, onIndexChange, onBack, onDone, onO
   // Where earlier lines would push the figure out of sight, they go above it.
   const hasRoomUnderFigure = screen.height >= TALL_SCREEN && !figure?.goal;
   const earlierLines = !isFirst && <EarlierLines steps={steps} count={index} width={width} />;
+  // A challenge reads from the top: what to do, the goal, the graph, and the slider by the thumb.
+  const isChallenge = Boolean(steps[index].figure?.goal);
+  const card = (
+    <StepCard
+      ref={cardRef}
+      steps={steps}
+      index={index}
+      width={width}
+      take={replays}
+      still={reducedMotion || returnedTo === index}
+      onOpenCalculator={onOpenCalculator}
+    />
+  );
 
   return (
     <>
@@ -55,20 +71,14 @@ export function WorkedExample({ steps, index, onIndexChange, onBack, onDone, onO
         contentStyle={styles.body}
       >
         {!hasRoomUnderFigure && earlierLines}
+        {isChallenge && card}
         {figure && (
           <View onStartShouldSetResponderCapture={letGo}>
             <Figure figure={figure} />
           </View>
         )}
         {hasRoomUnderFigure && earlierLines}
-        <StepCard
-          steps={steps}
-          index={index}
-          width={width}
-          take={replays}
-          still={reducedMotion || returnedTo === index}
-          onOpenCalculator={onOpenCalculator}
-        />
+        {!isChallenge && card}
       </ScreenBody>
       <StepControls
         isFirst={isFirst}

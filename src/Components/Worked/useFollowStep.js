@@ -1,15 +1,19 @@
 import { useCallback, useEffect, useRef } from 'react';
 
+import { space } from '@/theme';
+
 /**
- * Keeps the end of a scroll view, where the current step is, in sight while a step settles.
+ * Scrolls as far as it can without losing the top of the step's card, while a step settles.
  * `letGo` stops that until the next step, so the page never moves under a finger on the figure.
  */
 export function useFollowStep(stepKey, animated) {
   const scrollRef = useRef(null);
+  const cardRef = useRef(null);
   const isFollowing = useRef(true);
 
   const follow = useCallback(() => {
-    if (isFollowing.current) scrollRef.current?.scrollToEnd({ animated });
+    if (!isFollowing.current || !cardRef.current) return;
+    scrollRef.current.scrollTo({ y: cardRef.current.offsetTop - space.sm, animated });
   }, [animated]);
 
   useEffect(() => {
@@ -20,5 +24,5 @@ export function useFollowStep(stepKey, animated) {
   const letGo = () => {
     isFollowing.current = false;
   };
-  return { scrollRef, follow, letGo };
+  return { scrollRef, cardRef, follow, letGo };
 }

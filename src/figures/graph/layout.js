@@ -27,7 +27,10 @@ function markParts(name, marks = [], drawMark, context) {
   return joinParts(parts);
 }
 
-/** A level line through a number would hide its minus sign, or look like one, so it goes behind. */
+/**
+ * A line through a number is dimmed there. A level one would hide its minus sign, or look like
+ * one, so it is rubbed out.
+ */
 function unstruck(number, curves) {
   const y = number.y + number.height / 4;
   const sides = [number.x, number.x + number.width].map((x) => ({
@@ -36,12 +39,12 @@ function unstruck(number, curves) {
     width: 0,
     height: number.height / 2,
   }));
-  const isStruck = curves
-    .filter((shape) => !shape.faint)
-    .flatMap((shape) => shape.outline)
-    .some((points) => sides.every((side) => crossesBox(points, side)));
+  const lines = curves.filter((shape) => !shape.faint).flatMap((shape) => shape.outline);
+  const isStruck = lines.some((points) => sides.every((side) => crossesBox(points, side)));
   // The backdrop is a little wider than the number, and must not bite a point on the axis.
-  return isStruck ? { ...number, x: number.x - 2, backdrop: colors.white } : number;
+  if (isStruck) return { ...number, x: number.x - 2, backdrop: colors.white };
+  const isCrossed = lines.some((points) => crossesBox(points, padded(number, -1)));
+  return isCrossed ? { ...number, backdrop: colors.veil } : number;
 }
 
 /**

@@ -76,7 +76,7 @@ function numberLabels({ x, y, isSquare }, frame, [crossX, crossY], measure) {
 
 function nameLabels(x, y, { edges }, [crossX, crossY], measure) {
   return [
-    { key: 'x-name', name: x.name, anchor: [edges.right + 9, crossY], toward: SIDES.above },
+    { key: 'x-name', name: x.name, anchor: [edges.right + 9, crossY - 3], toward: SIDES.above },
     { key: 'y-name', name: y.name, anchor: [crossX + 2, edges.top - 8], toward: SIDES.right },
   ]
     .filter((request) => request.name)

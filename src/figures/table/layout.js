@@ -13,6 +13,7 @@ const FITS = [
   { variant: 'caption', padding: 3, leastWidth: 0 },
 ];
 const COMPACT_FITS = FITS.slice(2);
+const UNKNOWN = '\\(?\\)';
 const COMFORTABLE_LINES = 2;
 
 const sum = (values) => values.reduce((total, value) => total + value, 0);
@@ -26,8 +27,9 @@ function numberText(value, isTypeset) {
 /** Rows of `{ text, isHead, isBold, isPicked }`, with the head row first if there is one. */
 function cellsOf({ head, rows, rowHeads, totals, highlight = [] }) {
   const allRows = head ? [head, ...rows] : rows;
-  // Beside a formula, numbers are typeset too, so that all digits look alike.
-  const isTypeset = allRows.flat().some((cell) => /^\\\([^(]*\\\)$/.test(cell));
+  // Beside a formula, numbers are typeset too, so that all digits look alike. A question mark
+  // does not count: it comes and goes between steps, and the digits would change with it.
+  const isTypeset = allRows.flat().some((cell) => cell !== UNKNOWN && /^\\\([^(]*\\\)$/.test(cell));
   const isTotal = (row, column) =>
     (totals && totals !== 'column' && row === rows.length - 1) ||
     (totals && totals !== 'row' && column === rows[0].length - 1);
