@@ -92,6 +92,7 @@ export class Student {
     const view = await this.questionView().elementHandle();
     await this.tap('Continue');
     await view.waitForElementState('hidden');
+    await view.dispose();
   }
 
   async answer(options) {

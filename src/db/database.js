@@ -3,6 +3,9 @@ import { createSignal } from '@/utils/signal';
 
 import { migrate } from './migrate';
 
+// With SQLite's usual 2 MB, a long history reads and writes the same index pages over and over.
+const MOST_CACHE_KILOBYTES = 32_000;
+
 /**
  * All database work goes through one queue: expo-sqlite lets the statements of overlapping
  * transactions mix on its single connection.
@@ -41,6 +44,7 @@ export async function openDatabase(connection) {
     write: (work) => enqueue(() => transact(work)),
     onCommit: commits.subscribe,
   };
+  await statements.exec(`PRAGMA cache_size = -${MOST_CACHE_KILOBYTES}; PRAGMA temp_store = MEMORY`);
   await migrate(db);
   return db;
 }

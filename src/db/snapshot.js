@@ -1,7 +1,6 @@
 import { DERIVED_TABLES, SNAPSHOT_TABLES } from './snapshotTables';
 
 const ROWS_PER_INSERT = 2000;
-const RESTORE_CACHE_KILOBYTES = 64_000;
 
 export async function findLastRowId(sql, table) {
   const row = await sql.first(`SELECT coalesce(max(rowid), 0) AS id FROM ${table}`);
@@ -32,8 +31,6 @@ async function insertRows(tx, table, rows) {
 }
 
 export async function replaceProgress(tx, tables) {
-  // With SQLite's usual 2 MB, a long history writes the same index pages to disk over and over.
-  await tx.exec(`PRAGMA cache_size = -${RESTORE_CACHE_KILOBYTES}`);
   const names = Object.keys(SNAPSHOT_TABLES);
   for (const table of [...names, ...DERIVED_TABLES]) await tx.run(`DELETE FROM ${table}`);
   for (const table of names) await insertRows(tx, table, tables[table] ?? []);
