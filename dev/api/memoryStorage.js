@@ -32,11 +32,15 @@ function createAccountStore({ identities, sessions, snapshots }) {
 }
 
 function outcomeOf(upload, stored) {
-  if (!stored) return 'saved';
-  if (stored.schemaVersion > upload.schemaVersion) return 'newerSchema';
-  const isNext = upload.revision === stored.revision + 1;
-  const isRetry = upload.revision === stored.revision && upload.uploadId === stored.uploadId;
-  return isNext || isRetry ? 'saved' : 'staleRevision';
+  if (!stored) return { revision: upload.baseRevision + 1 };
+  if (stored.schemaVersion > upload.schemaVersion) return { refusal: 'newerSchema' };
+  const isRetry = upload.uploadId === stored.uploadId;
+  const follows = isRetry
+    ? upload.progress >= stored.progress
+    : upload.baseRevision === stored.revision;
+  if (!follows) return { refusal: 'staleRevision' };
+  const isRepeat = isRetry && upload.gzip.equals(stored.gzip);
+  return { revision: stored.revision + (isRepeat ? 0 : 1) };
 }
 
 function createSnapshotStore({ identities, snapshots }) {
@@ -44,9 +48,9 @@ function createSnapshotStore({ identities, snapshots }) {
     find: async (accountId) => snapshots.get(accountId) ?? null,
     has: async (accountId) => snapshots.has(accountId),
     async save(upload) {
-      if (!identities.has(upload.accountId)) return 'noAccount';
+      if (!identities.has(upload.accountId)) return { refusal: 'noAccount' };
       const outcome = outcomeOf(upload, snapshots.get(upload.accountId));
-      if (outcome === 'saved') snapshots.set(upload.accountId, upload);
+      if (!outcome.refusal) snapshots.set(upload.accountId, { ...upload, ...outcome });
       return outcome;
     },
   };

@@ -4,11 +4,13 @@ import { Platform } from 'react-native';
 import { device } from '@/platform/device';
 import { createPhoneFiles } from '@/platform/files';
 import { createNetwork } from '@/platform/network';
+import { createPhoneOutbox } from '@/platform/outbox';
 import { shareText } from '@/platform/share';
 import { createPhoneTokens } from '@/platform/tokenStore';
 
 import { DEFAULT_API_PORT } from '../ports';
 import { createBrowserFiles } from './browserFiles';
+import { createBrowserOutbox } from './browserOutbox';
 import { shareInBrowser } from './browserShare';
 import { createBrowserTokens } from './browserTokens';
 import { createFakePurchases } from './fakePurchases';
@@ -23,6 +25,7 @@ function inBrowser() {
   return {
     apiUrl,
     files: createBrowserFiles(),
+    outbox: createBrowserOutbox(),
     tokens: createBrowserTokens(),
     share: shareInBrowser,
     signIn: () => signInInBrowser(apiUrl),
@@ -35,6 +38,7 @@ function onPhone() {
   return {
     apiUrl,
     files: createPhoneFiles(),
+    outbox: createPhoneOutbox(),
     tokens: createPhoneTokens(),
     share: shareText,
     signIn: () => signInOnPhone(apiUrl),

@@ -49,12 +49,21 @@ for (const storage of STORAGES) {
     it('lets a retry replace its own revision, until another upload follows it', async () => {
       const phone = await signIn(api);
       const retried = { baseRevision: 0, uploadId: randomUUID() };
-      await phone.upload(snapshotWith(10), retried).expect(200);
-      await phone.upload(snapshotWith(20), retried).expect(200);
-      await phone.download().expect('X-Snapshot-Revision', '1').expect(200, snapshotWith(20));
+      for (const xp of [10, 20, 20]) await phone.upload(snapshotWith(xp), retried).expect(200);
+      await phone.download().expect('X-Snapshot-Revision', '2').expect(200, snapshotWith(20));
 
-      await phone.upload(snapshotWith(30), { baseRevision: 1 }).expect(200);
-      await phone.upload(snapshotWith(25), retried).expect(refusal(409, 'staleRevision'));
+      const stale = refusal(409, 'staleRevision');
+      await phone.upload(snapshotWith(30), { baseRevision: 1 }).expect(stale);
+      await phone.upload(snapshotWith(30), { baseRevision: 2 }).expect(200);
+      await phone.upload(snapshotWith(25), retried).expect(stale);
+    });
+
+    it('does not let a first try that arrives late undo its retry', async () => {
+      const phone = await signIn(api);
+      const uploadId = randomUUID();
+      await phone.upload(snapshotWith(20), { uploadId, progress: 20 }).expect(200);
+      await phone.upload(snapshotWith(10), { uploadId, progress: 10 }).expect(409);
+      await phone.download().expect(200, snapshotWith(20));
     });
 
     it('never lets an older app overwrite a newer one', async () => {

@@ -29,7 +29,10 @@ describe('two server processes started together on one PostgreSQL', () => {
   }
 
   it('migrate once, to the tables that the entities describe', async (test) => {
-    assert.equal((await database.query('SELECT * FROM migrations')).length, 1);
+    assert.equal(
+      (await database.query('SELECT * FROM migrations')).length,
+      databaseOptions().migrations.length,
+    );
     const connection = await openDatabase(databaseOptions(database.url));
     test.after(() => connection.destroy());
     const { upQueries } = await connection.driver.createSchemaBuilder().log();

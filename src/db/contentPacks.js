@@ -10,6 +10,9 @@ export function savePack(tx, { sha256, language, version, sizeBytes, status, dow
 
 export const deleteAllPacks = (tx) => tx.run('DELETE FROM contentPacks');
 
+export const deletePack = (tx, sha256) =>
+  tx.run('DELETE FROM contentPacks WHERE sha256 = ?', [sha256]);
+
 export const deletePacks = (tx, language) =>
   tx.run('DELETE FROM contentPacks WHERE language = ?', [language]);
 

@@ -7,6 +7,14 @@ export async function findLastRowId(sql, table) {
   return row.id;
 }
 
+/** A number that grows with every answer, finished lesson and graded test. */
+export async function measureProgress(sql) {
+  const row = await sql.first(`SELECT (SELECT coalesce(max(rowid), 0) FROM attempts)
+    + (SELECT total(xp) FROM profile)
+    + (SELECT count(*) FROM testSessions WHERE status != 'active') AS progress`);
+  return row.progress;
+}
+
 /** Rows as JSON objects joined by commas. SQLite writes them, off the thread that handles taps. */
 export async function readRowsAsJson(sql, table, { after, upTo }) {
   const { columns, where = 'true' } = SNAPSHOT_TABLES[table];

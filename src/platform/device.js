@@ -19,8 +19,6 @@ export const device = {
   settings: AsyncStorage,
   languages: () => getLocales().map(({ languageTag }) => languageTag),
   fetch,
-  // Backups need to see their progress, which axios reports for uploads only over XMLHttpRequest.
-  transferAdapter: 'xhr',
   sha256,
   speech,
   now: () => Date.now(),

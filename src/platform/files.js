@@ -1,8 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-/** Course packs on the phone's disk. */
-export function createPhoneFiles() {
-  const directory = new Directory(Paths.document, 'packs');
+/** One folder on the phone's disk: by default, the course packs'. */
+export function createPhoneFiles(directory = new Directory(Paths.document, 'packs')) {
   const fileAt = (name) => new File(directory, name);
 
   return {

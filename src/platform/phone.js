@@ -4,6 +4,7 @@ import { device } from './device';
 import { createPhoneFiles } from './files';
 import { signInWithGoogle } from './google';
 import { createNetwork } from './network';
+import { createPhoneOutbox } from './outbox';
 import { createPhonePurchases } from './purchases';
 import { shareText } from './share';
 import { createPhoneTokens } from './tokenStore';
@@ -21,6 +22,7 @@ export function createPhonePlatform({ apiUrl, googleClientIds }) {
     apiUrl,
     trustsUrl: isHttps,
     files: createPhoneFiles(),
+    outbox: createPhoneOutbox(),
     tokens: createPhoneTokens(),
     network: createNetwork(apiUrl),
     signIn: () => signInWithGoogle(clientId),

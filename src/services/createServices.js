@@ -24,6 +24,8 @@ export async function createServices(platform) {
   const shared = { db, platform, client, packs, ledger, backup: account.backup };
   const language = await openLanguageService(shared);
   account.onProgressReplaced(language.reload);
+  const studyClock = createStudyClock(shared);
+  account.onProgressReplaced(studyClock.forgetUnsaved);
 
   const practice = createPracticeService(shared);
   const extras = createExtrasService(shared);
@@ -52,7 +54,7 @@ export async function createServices(platform) {
     extras,
     advice: createAdviceService({ ...shared, practice, extras }),
     progress: createProgressService(shared),
-    studyClock: createStudyClock(shared),
+    studyClock,
     tests,
   };
 }

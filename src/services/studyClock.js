@@ -51,6 +51,7 @@ export function createStudyClock({ db, platform, ledger }) {
 
   return {
     touch,
+    forgetUnsaved: () => unsavedMs.clear(),
 
     /** Seconds counted since launch. The difference of two readings times a question. */
     seconds() {

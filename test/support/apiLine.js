@@ -20,10 +20,25 @@ export async function fetchOverHttp(url, { method, headers, body, signal }) {
   return replyWith(response.statusCode, reply, response.headers);
 }
 
+/** Gives `{ token, accountId }`. */
+export async function openSession(apiUrl, idToken) {
+  const headers = { 'Content-Type': 'application/json' };
+  const body = JSON.stringify({ idToken });
+  const reply = await fetchOverHttp(`${apiUrl}/auth/google`, { method: 'POST', headers, body });
+  return JSON.parse(await reply.text());
+}
+
+/** Enough of a ReadableStream to read any iterable of chunks. */
+export function streamOf(chunks) {
+  const iterator = chunks[Symbol.iterator]();
+  return { getReader: () => ({ read: async () => iterator.next() }) };
+}
+
 export const replyWith = (status, body = '', headers = {}) => ({
   status,
   headers: new Headers({ ...headers }),
   text: async () => body,
+  body: streamOf([Buffer.from(body)]),
 });
 
 /**

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
 
-import { createApiLine, fetchOverHttp } from './apiLine';
+import { createApiLine, fetchOverHttp, openSession } from './apiLine';
 import { forkApi } from './forkApi';
 import { takeLesson } from './studying';
 import { createTestPhone } from './testPhone';
@@ -10,17 +10,22 @@ import { createTestPhone } from './testPhone';
 export const MINUTE = 60_000;
 const ACCOUNT_ROUTES = /\/(auth|snapshot|account)\b/;
 
-/** Runs the real API for this test file, and gives `newAccount()`. Timers move only when told. */
+/** In this file's tests, timers move only when told. */
+export function holdTimers() {
+  beforeEach(() =>
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }),
+  );
+  afterEach(() => jest.useRealTimers());
+}
+
+/** Runs the real API for this test file, and gives `newAccount()`. */
 export function setUpBackupTests() {
   let api;
   beforeAll(async () => {
     api = await forkApi();
   });
   afterAll(() => api.close());
-  beforeEach(() =>
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }),
-  );
-  afterEach(() => jest.useRealTimers());
+  holdTimers();
   return () => createAccount(api);
 }
 
@@ -31,12 +36,7 @@ function createAccount(api) {
   const call = (token, method, path, body) =>
     fetchOverHttp(api.url + path, { method, headers: { Authorization: `Bearer ${token}` }, body });
 
-  async function openSession() {
-    const headers = { 'Content-Type': 'application/json' };
-    const body = JSON.stringify({ idToken: await signIn() });
-    const reply = await fetchOverHttp(`${api.url}/auth/google`, { method: 'POST', headers, body });
-    return JSON.parse(await reply.text()).token;
-  }
+  const newToken = async () => (await openSession(api.url, await signIn())).token;
 
   const account = {
     signIn,
@@ -67,7 +67,7 @@ function createAccount(api) {
 
     /** `{ revision, schemaVersion, tables, xp }`, or null. */
     async backup() {
-      const reply = await call(await openSession(), 'GET', '/snapshot');
+      const reply = await call(await newToken(), 'GET', '/snapshot');
       if (reply.status === 404) return null;
       const snapshot = JSON.parse(await reply.text());
       const revision = Number(reply.headers.get('X-Snapshot-Revision'));
@@ -79,7 +79,7 @@ function createAccount(api) {
       const { revision, xp, ...snapshot } = await account.backup();
       change(snapshot);
       const path = `/snapshot?baseRevision=${revision}&uploadId=${randomUUID()}`;
-      await call(await openSession(), 'PUT', path, gzipSync(JSON.stringify(snapshot)));
+      await call(await newToken(), 'PUT', path, gzipSync(JSON.stringify(snapshot)));
     },
   };
   return account;

@@ -32,3 +32,17 @@ export function createMemoryTokens() {
   const { getItem, setItem, removeItem } = createMemorySettings();
   return { get: getItem, set: setItem, remove: removeItem };
 }
+
+export function createMemoryOutbox(fetch) {
+  const outbox = {
+    chunks: [],
+    append: async (bytes) => void outbox.chunks.push(bytes),
+    clear: async () => void (outbox.chunks = []),
+    async put({ url, headers, signal }) {
+      const body = Buffer.concat(outbox.chunks);
+      const reply = await fetch(url, { method: 'PUT', headers, body, signal });
+      return { status: reply.status, data: await reply.text() };
+    },
+  };
+  return outbox;
+}

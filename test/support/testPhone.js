@@ -3,7 +3,12 @@ import { createHash, randomUUID } from 'node:crypto';
 import { seededRandom } from '@/rules/random';
 import { createServices } from '@/services/createServices';
 
-import { createMemoryFiles, createMemorySettings, createMemoryTokens } from './memoryStores';
+import {
+  createMemoryFiles,
+  createMemoryOutbox,
+  createMemorySettings,
+  createMemoryTokens,
+} from './memoryStores';
 import { API_URL, createPackHost } from './packHost';
 import { openSqlite } from './sqlite';
 
@@ -29,7 +34,7 @@ export async function createTestPhone(overrides) {
       settings: createMemorySettings(),
       languages: () => ['en-US'],
       tokens: createMemoryTokens(),
-      transferAdapter: 'fetch',
+      outbox: createMemoryOutbox((...request) => phone.platform.fetch(...request)),
       network: { isOffline: async () => false, onReconnect: () => () => {} },
       signIn: async () => null,
       purchases: { storeUrl: 'https://store.test', check: async () => 'owned' },

@@ -3,15 +3,17 @@ import zlib from 'node:zlib';
 import { HttpStatus } from '@nestjs/common';
 import getRawBody from 'raw-body';
 import { z } from 'zod';
+import {
+  countBrackets,
+  MAX_BRACKETS,
+  MAX_INFLATED_MEGABYTES,
+  MEGABYTE,
+} from '../../../src/rules/snapshotLimits.js';
 import { Refusal } from '../common/refusal.js';
 
 const gunzip = promisify(zlib.gunzip);
 
-const MEGABYTE = 2 ** 20;
 const MAX_GZIP_MEGABYTES = 10;
-const MAX_INFLATED_MEGABYTES = 40;
-// Parsed, 40 MB of empty objects would take a gigabyte. A real row opens one or two brackets.
-const MAX_BRACKETS = 1_000_000;
 // Each chunk is a trip to the thread pool, and zlib's own size makes hundreds of them.
 const INFLATE_CHUNK_BYTES = 256 * 1024;
 
@@ -49,19 +51,8 @@ async function inflate(gzip) {
   }
 }
 
-function hasTooManyBrackets(json) {
-  let count = 0;
-  for (const bracket of Buffer.from('{[')) {
-    for (let at = json.indexOf(bracket); at >= 0; at = json.indexOf(bracket, at + 1)) {
-      count += 1;
-      if (count > MAX_BRACKETS) return true;
-    }
-  }
-  return false;
-}
-
 function schemaVersionOf(json) {
-  if (json.length > MAX_BRACKETS && hasTooManyBrackets(json)) throw tooLarge();
+  if (json.length > MAX_BRACKETS && countBrackets(json) > MAX_BRACKETS) throw tooLarge();
   try {
     return envelope.parse(JSON.parse(json)).schemaVersion;
   } catch {

@@ -14,9 +14,11 @@ import { CurrentSession, SignedIn } from '../auth/session.guard.js';
 import { readUpload } from './readUpload.js';
 import { SnapshotService } from './snapshot.service.js';
 
+const count = z.coerce.number().int().min(0).max(1e9);
 const uploadQuery = z.object({
-  baseRevision: z.coerce.number().int().min(0).max(1e9).describe('0 for the first upload'),
+  baseRevision: count.describe('0 for the first upload'),
   uploadId: z.uuid().describe('Stays the same when an upload is retried'),
+  progress: count.default(0).describe('Grows with study, which orders the tries of one upload'),
 });
 const receipt = z.object({ revision: z.int(), updatedAt: z.iso.datetime() });
 
@@ -40,9 +42,9 @@ export class SnapshotController {
   @ApiConflictResponse({ description: '`staleRevision` or `newerSchema`' })
   @ApiPayloadTooLargeResponse({ description: '`tooLarge`' })
   @Bind(CurrentSession(), Query({ schema: uploadQuery }), Req())
-  async upload({ accountId }, { baseRevision, uploadId }, request) {
+  async upload({ accountId }, query, request) {
     const { gzip, schemaVersion } = await readUpload(request);
-    return this.snapshots.save({ accountId, baseRevision, uploadId, gzip, schemaVersion });
+    return this.snapshots.save({ ...query, accountId, gzip, schemaVersion });
   }
 
   @Get()

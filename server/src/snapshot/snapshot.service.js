@@ -21,11 +21,11 @@ export class SnapshotService {
     throw new Refusal(HttpStatus.NOT_FOUND, 'noSnapshot', 'This account has no backup.');
   }
 
-  async save({ baseRevision, ...upload }) {
-    const receipt = { revision: baseRevision + 1, updatedAt: new Date() };
-    const outcome = await this.snapshots.save({ ...upload, ...receipt });
-    if (outcome === 'saved') return receipt;
-    if (outcome === 'noAccount') throw signedOut();
-    throw new Refusal(HttpStatus.CONFLICT, outcome, CONFLICTS[outcome]);
+  async save(upload) {
+    const updatedAt = new Date();
+    const { revision, refusal } = await this.snapshots.save({ ...upload, updatedAt });
+    if (!refusal) return { revision, updatedAt };
+    if (refusal === 'noAccount') throw signedOut();
+    throw new Refusal(HttpStatus.CONFLICT, refusal, CONFLICTS[refusal]);
   }
 }

@@ -8,9 +8,13 @@
 export const ACCOUNT_STORE = Symbol('account store');
 
 /**
- * A snapshot is { accountId, revision, uploadId, schemaVersion, gzip, updatedAt }.
+ * A snapshot is { accountId, revision, uploadId, progress, schemaVersion, gzip, updatedAt }.
  * find(accountId) gives it, or null; has(accountId) says whether there is one.
- * save(snapshot) gives 'saved', 'staleRevision', 'newerSchema' or 'noAccount', in one atomic step.
- * It saves when the snapshot is the stored one's next revision, or a retry of the stored one.
+ * save(upload) takes a snapshot with `baseRevision` in place of `revision`. In one atomic step it
+ * gives { revision }, or { refusal }: 'staleRevision', 'newerSchema' or 'noAccount'.
+ *
+ * It saves an upload that builds on the stored revision, or that retries it with no less progress
+ * (so a first try that arrives late undoes nothing). A retry with new bytes is a new revision,
+ * because another phone may have fetched the earlier ones.
  */
 export const SNAPSHOT_STORE = Symbol('snapshot store');

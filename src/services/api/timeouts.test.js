@@ -14,17 +14,27 @@ const client = createApiClient({
   fetch: (_url, { signal }) => silence(signal),
 });
 
-/** An axios adapter that reports progress each second for a while, then answers or falls silent. */
-const slowLink =
-  ({ seconds, thenAnswers }) =>
-  async (config) => {
-    for (let second = 0; second < seconds; second += 1) {
-      await new Promise((resolve) => setTimeout(resolve, SECOND));
-      (config.method === 'put' ? config.onUploadProgress : config.onDownloadProgress)();
+const aSecond = () => new Promise((resolve) => setTimeout(resolve, SECOND));
+
+/** A platform whose transfers move each second for a while, then end or fall silent. */
+const slowLink = ({ seconds, thenAnswers }) => ({
+  outbox: {
+    async put({ signal, onProgress }) {
+      for (let second = 0; second < seconds; second += 1) await aSecond().then(onProgress);
+      if (!thenAnswers) await silence(signal);
+      return { status: 200, data: '{"revision":5}' };
+    },
+  },
+  async fetch(_url, { signal }) {
+    const unread = [...'{}'.padEnd(seconds)].slice(0, seconds);
+    async function read() {
+      if (unread.length > 0) return aSecond().then(() => ({ value: Buffer.from(unread.shift()) }));
+      return thenAnswers ? { done: true } : silence(signal);
     }
-    if (!thenAnswers) await silence(config.signal);
-    return { status: 200, data: { revision: 5 }, headers: { 'x-snapshot-revision': '5' } };
-  };
+    const headers = new Headers({ 'X-Snapshot-Revision': '5' });
+    return { status: 200, headers, body: { getReader: () => ({ read }) } };
+  },
+});
 
 /** Gives a function that says how the call stands after that many more seconds. */
 function watch(call) {
@@ -37,16 +47,11 @@ function watch(call) {
 }
 
 describe.each([
-  ['an upload', (api, signal) => api.upload(link, new Uint8Array(1), signal)],
+  ['an upload', (api, signal) => api.upload(link, signal)],
   ['a download', (api, signal) => api.download(link, signal)],
 ])('%s', (_name, transfer) => {
   const start = (pace) =>
-    watch(
-      transfer(
-        createSnapshotApi(client, { transferAdapter: slowLink(pace) }),
-        new AbortController().signal,
-      ),
-    );
+    watch(transfer(createSnapshotApi(client, slowLink(pace)), new AbortController().signal));
 
   test('that moves steadily for 70 s completes', async () => {
     const after = start({ seconds: 70, thenAnswers: true });

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import { summarizeProgress } from '@/db/snapshot';
+import { measureProgress, summarizeProgress } from '@/db/snapshot';
 import { CodedError } from '@/utils/CodedError';
 
 import { askForIdToken } from './askForIdToken';
@@ -40,6 +40,8 @@ export function createBackupService(shared) {
     const backup = await fetchBackup(api.snapshot, session, signal);
     const phone = await summarizePhone();
     if (!phone && !backup) throw new CodedError('noBackup');
+    // A backup may hold the very profile whose wipe was never noted as finished.
+    if (!phone) await pendingDeletes.noteWiped();
 
     const nothingToLose = !backup || backup.summary?.hasProgress === false;
     if (!phone || !nothingToLose) return choice.present({ session, backup, isLinked: false });
@@ -47,9 +49,9 @@ export function createBackupService(shared) {
     await uploadNext();
   }
 
-  async function forgetQueue() {
+  async function forgetQueue(backedUp) {
     uploader.release();
-    await marker.clear();
+    await marker.clear(backedUp);
   }
 
   return {
@@ -81,14 +83,16 @@ export function createBackupService(shared) {
 
     keepBackup: () =>
       turns.take(async () => {
-        if (await choice.keepBackup()) await forgetQueue();
+        if (await choice.keepBackup()) await forgetQueue(await db.read(measureProgress));
       }),
 
     markDue: () => marker.markDue().then(uploader.flush),
 
     /** At launch. */
     async resume() {
-      await turns.take(() => Promise.allSettled([link.discardIfHalf(), marker.load()]));
+      await turns.take(() =>
+        Promise.allSettled([link.discardIfHalf(), db.read(measureProgress).then(marker.load)]),
+      );
       await uploader.flush();
     },
 
@@ -96,6 +100,7 @@ export function createBackupService(shared) {
     async forget() {
       choice.dismiss();
       await forgetQueue();
+      await platform.outbox.clear();
       await link.forgetToken();
     },
   };

@@ -159,6 +159,33 @@ test("an unfinished delete never wipes the next student's progress", async () =>
   expect(await phone.profile()).toMatchObject({ username: 'fresh' });
 });
 
+test('an unfinished delete never wipes the same profile once it is restored', async () => {
+  const other = await account.restoredPhone();
+  phone.sqlite.failWhen = (sql) => sql === 'VACUUM';
+  await expect(phone.deleteEverything()).rejects.toThrow();
+  phone.sqlite.failWhen = () => false;
+  await other.connect();
+
+  await phone.connect();
+  await phone.services.backup.keepBackup();
+  await phone.killAndLaunch();
+  expect(await phone.profile()).toMatchObject({ username: 'ana_22' });
+});
+
+test('study time that could not be saved does not pass to the next student', async () => {
+  const { studyClock, profile } = phone.services;
+  const stop = studyClock.start();
+  phone.time += MINUTE;
+  phone.sqlite.failWhen = (sql) => sql.includes('INSERT INTO studyLog');
+  await stop();
+  phone.sqlite.failWhen = () => false;
+
+  await phone.deleteEverything();
+  await profile.create({ username: 'fresh', language: 'en' });
+  await studyClock.start()();
+  expect(await phone.rows('SELECT * FROM studyLog')).toEqual([]);
+});
+
 test('nothing is wiped if the pending record cannot be stored', async () => {
   const before = await phone.tables();
   phone.platform.tokens.set = () => Promise.reject(new Error('The keychain is locked.'));

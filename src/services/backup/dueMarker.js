@@ -1,6 +1,6 @@
 const QUEUE_KEY = 'backupQueue';
 const UPLOAD_EVERY_MS = 5 * 60_000;
-const NOTHING_DUE = { due: false, lastUploadAt: null };
+const NOTHING_DUE = { due: false, lastUploadAt: null, backedUp: 0 };
 
 /** The upload queue. It only says that an upload is due: the snapshot is read when it is sent. */
 export function createDueMarker({ platform, store }) {
@@ -21,13 +21,14 @@ export function createDueMarker({ platform, store }) {
 
   return {
     isDue: () => marker.due,
-    clear: () => save(NOTHING_DUE),
+    clear: (backedUp = 0) => save({ ...NOTHING_DUE, backedUp }),
     markDueNow: () => save({ due: true, lastUploadAt: null }),
 
-    async load() {
-      const stored = JSON.parse(await settings.getItem(QUEUE_KEY));
+    /** A kill or a full disk can come between an answer and its mark, so `progress` is checked. */
+    async load(progress) {
+      const stored = JSON.parse(await settings.getItem(QUEUE_KEY)) ?? NOTHING_DUE;
       // A test that expired while the app was closed may have been graded already.
-      if (stored) hold({ ...stored, due: stored.due || marker.due });
+      hold({ ...stored, due: stored.due || marker.due || progress !== stored.backedUp });
     },
 
     async markDue() {
@@ -42,11 +43,11 @@ export function createDueMarker({ platform, store }) {
       return marker.lastUploadAt + UPLOAD_EVERY_MS - platform.now();
     },
 
-    /** Runs an upload. Whatever is marked meanwhile stays due. */
+    /** Runs an upload, which gives the progress it held. Whatever is marked meanwhile stays due. */
     async settleWith(upload) {
       const marksBefore = marks;
-      await upload();
-      await save({ due: marks !== marksBefore, lastUploadAt: platform.now() });
+      const backedUp = await upload();
+      await save({ due: marks !== marksBefore, lastUploadAt: platform.now(), backedUp });
     },
   };
 }

@@ -1,6 +1,6 @@
 import { Gzip, strToU8 } from 'fflate';
 
-import { findLastRowId, readRowsAsJson } from '@/db/snapshot';
+import { findLastRowId, measureProgress, readRowsAsJson } from '@/db/snapshot';
 import { SCHEMA_VERSION, SNAPSHOT_TABLES } from '@/db/snapshotTables';
 
 // Each slice is a few milliseconds' work, so a tap never waits long for the thread or the database.
@@ -19,11 +19,10 @@ async function freezeTables(sql) {
     const json = await readRowsAsJson(sql, name, { after: 0, upTo: readUpTo });
     tables.push({ name, json, readUpTo, lastRowId });
   }
-  return tables;
+  return { tables, progress: await measureProgress(sql) };
 }
 
-async function writeSnapshot(db, write) {
-  const tables = await db.read(freezeTables);
+async function writeSnapshot(db, tables, write) {
   await write(`{"schemaVersion":${SCHEMA_VERSION},"tables":{`);
   for (const [index, { name, json, readUpTo, lastRowId }] of tables.entries()) {
     await write(`${index > 0 ? ',' : ''}"${name}":[${json}`);
@@ -36,29 +35,29 @@ async function writeSnapshot(db, write) {
   await write('}}');
 }
 
-function joinBytes(chunks) {
-  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
+/**
+ * Fills the outbox with all progress as it stood at the call, however much is studied meanwhile.
+ * Resolves to the measure of that progress.
+ */
+export async function gzipSnapshot(db, outbox, signal) {
+  const compressed = [];
+  const gzip = new Gzip({ level: GZIP_LEVEL, mtime: 0 }, (chunk) => compressed.push(chunk));
+
+  async function compress(bytes, isLast) {
+    await letTapsThrough();
+    if (signal.aborted) throw new Error('The upload was stopped.');
+    gzip.push(bytes, isLast);
+    for (const chunk of compressed.splice(0)) await outbox.append(chunk);
   }
-  return bytes;
-}
 
-/** All progress as gzipped JSON, as it stood at the call, however much is studied meanwhile. */
-export async function gzipSnapshot(db, signal) {
-  const chunks = [];
-  const gzip = new Gzip({ level: GZIP_LEVEL, mtime: 0 }, (chunk) => chunks.push(chunk));
-
-  await writeSnapshot(db, async (text) => {
+  await outbox.clear();
+  const { tables, progress } = await db.read(freezeTables);
+  await writeSnapshot(db, tables, async (text) => {
     const bytes = strToU8(text);
     for (let start = 0; start < bytes.length; start += BYTES_PER_SLICE) {
-      await letTapsThrough();
-      if (signal.aborted) throw new Error('The upload was stopped.');
-      gzip.push(bytes.subarray(start, start + BYTES_PER_SLICE));
+      await compress(bytes.subarray(start, start + BYTES_PER_SLICE));
     }
   });
-  gzip.push(new Uint8Array(), true);
-  return joinBytes(chunks);
+  await compress(new Uint8Array(), true);
+  return progress;
 }

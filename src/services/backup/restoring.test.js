@@ -1,11 +1,12 @@
 import { SNAPSHOT_TABLES } from '@/db/snapshotTables';
 import { useTranslation } from '@/i18n';
 
-import { replyWith } from '../../../test/support/apiLine';
+import { replyWith, streamOf } from '../../../test/support/apiLine';
 import { MINUTE, setUpBackupTests } from '../../../test/support/backupPhones';
 import { answerInDrill, answerTo } from '../../../test/support/studying';
 
 const newAccount = setUpBackupTests();
+const REVISION_2 = { 'X-Snapshot-Revision': '2' };
 
 async function progressOf(phone) {
   const { contentPacks, profile, ...tables } = await phone.tables();
@@ -98,6 +99,7 @@ describe('a phone with 70 XP links to a backup with 900', () => {
     ["a proxy's 404", () => replyWith(404, '<h1>Not found</h1>')],
     ['a login page', () => replyWith(200, '<h1>School Wi-Fi</h1>')],
     ['a 500', () => replyWith(500)],
+    ['half a backup', () => replyWith(200, '{"schemaVersion":1,"tables":{"pro', REVISION_2)],
   ])('%s is not taken for "no backup"', async (_name, reply) => {
     phone.line.tamper = (call, send) => (call === 'GET /snapshot' ? reply() : send());
     await expect(phone.connect()).rejects.toMatchObject({ code: 'server' });
@@ -130,6 +132,32 @@ describe('a phone with 70 XP links to a backup with 900', () => {
     expect(await phone.tables()).toEqual(before);
     expect(phone.uploads()).toBe(0);
   });
+
+  test.each([
+    ['spaces', ' ', 41],
+    ['empty objects', '{},', 3],
+  ])(
+    'a backup that inflates to endless %s is cut off and called damaged',
+    async (_name, fill, most) => {
+      const megabyte = Buffer.alloc(2 ** 20, fill);
+      let megabytesRead = 0;
+      let request;
+      function* endless() {
+        for (megabytesRead = 1; ; megabytesRead += 1) yield megabyte;
+      }
+      phone.line.tamper = (call, send, options) => {
+        request = options;
+        return call === 'GET /snapshot'
+          ? { ...replyWith(200, '', REVISION_2), body: streamOf(endless()) }
+          : send();
+      };
+      const before = await phone.tables();
+      await phone.connect();
+      expect(phone.state().choice.backup).toBeNull();
+      expect([megabytesRead, request.signal.aborted]).toEqual([most, true]);
+      expect(await phone.tables()).toEqual(before);
+    },
+  );
 
   test('a disk that fills during the restore keeps the old progress, and a retry works', async () => {
     const before = await phone.tables();

@@ -12,12 +12,15 @@ export function createUploader({ db, platform, api, store, turns, link, marker, 
 
   async function upload(linked, signal) {
     if (await platform.network.isOffline()) throw new CodedError('offline');
-    const gzip = await gzipSnapshot(db, signal);
     try {
-      await link.advance(linked, await api.snapshot.upload(linked, gzip, signal));
+      const progress = await gzipSnapshot(db, platform.outbox, signal);
+      await link.advance(linked, await api.snapshot.upload({ ...linked, progress }, signal));
+      return progress;
     } catch (error) {
       if (error.code === 'conflict') await onConflict(linked, signal);
       throw error;
+    } finally {
+      await platform.outbox.clear();
     }
   }
 

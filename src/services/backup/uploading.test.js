@@ -122,7 +122,28 @@ describe('once the limit has passed', () => {
     await phone.study('signed-numbers');
     await phone.reconnect();
     await expectBackedUp();
-    expect((await account.backup()).revision).toBe(2);
+  });
+
+  test('a phone that fetched an upload is asked before it replaces the retry', async () => {
+    phone.line.tamper = (_call, send) => send().then(() => Promise.reject(new TypeError('Lost')));
+    await phone.study('exponent-rules');
+    const other = await account.restoredPhone();
+    await phone.study('signed-numbers');
+    await phone.reconnect();
+
+    await other.study('signed-numbers');
+    expect(other.state().problem).toBe('conflict');
+    await expectBackedUp();
+  });
+
+  test('a lesson whose mark was never stored is backed up at launch', async () => {
+    phone.line.offline = true;
+    jest.spyOn(phone.platform.settings, 'setItem').mockRejectedValueOnce(new Error('Full'));
+    await phone.study('exponent-rules');
+    phone.line.offline = false;
+    await phone.killAndLaunch();
+    await expectBackedUp();
+    expect(phone.platform.outbox.chunks).toEqual([]);
   });
 
   test('study during an upload is saved at once, and left whole for the next upload', async () => {

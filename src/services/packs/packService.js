@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 import { openPack, openStarter } from '@/course';
 import {
   deleteAllPacks,
+  deletePack,
   deletePacks,
   deleteUnfinishedPacks,
   isTestActive,
@@ -55,36 +56,49 @@ export function createPackService({ db, platform, client }) {
     await Promise.all(strays.map(files.remove));
   }
 
-  async function open(pack) {
-    return opened.sha256 === pack.sha256
-      ? opened.course
-      : openPack(await files.read(fileNameOf(pack)));
+  async function open(pack, justFetched) {
+    const known = [opened, justFetched].find((other) => other?.sha256 === pack.sha256);
+    return known?.course ?? openPack(await files.read(fileNameOf(pack)));
   }
 
-  /** Runs in the database's queue, so no test starts meanwhile. Resolves to a pack that is broken. */
-  async function showBest(sql) {
+  /** Gives the best pack that opens, or else the shipped lessons, and the `broken` packs it met. */
+  async function findBest(sql, justFetched) {
     const ready = bestFirst((await listPacks(sql)).filter(isReady), shownLanguage);
-    let chosen = null;
+    const broken = [];
+    let best = null;
     for (const pack of ready) {
-      const course = await open(pack).catch(() => null);
-      if (!course) return pack;
-      chosen = { sha256: pack.sha256, course };
+      const course = await open(pack, justFetched).catch(() => void broken.push(pack));
+      if (!course) continue;
+      best = { sha256: pack.sha256, course };
       if (pack === ready.at(-1) || (await holdsActiveTest(sql, course))) break;
     }
-    opened = chosen ?? { course: await openShippedLessons() };
-    const course = readIn(shownLanguage, opened.course);
-    const isHeldByTest = ready[0]?.language === shownLanguage && course.language !== shownLanguage;
-    store.setState({ course, complete: Boolean(chosen), isHeldByTest });
-    return null;
+    const wanted = ready.find((pack) => !broken.includes(pack));
+    return { best: best ?? { course: await openShippedLessons() }, wanted, broken };
   }
 
-  /** A file that no longer opens is dropped, so that the download is offered again. */
+  function show({ best, wanted }) {
+    opened = best;
+    const course = readIn(shownLanguage, best.course);
+    const isHeldByTest = wanted?.language === shownLanguage && course.language !== shownLanguage;
+    store.setState({ course, complete: Boolean(best.sha256), isHeldByTest });
+  }
+
+  /** The course changes within the database's queue, so no test starts on the one going out. */
   async function openInstalled() {
-    const broken = await db.read(showBest);
-    if (!broken) return;
-    await db.write((tx) => deletePacks(tx, broken.language));
-    await sweepFiles();
-    await openInstalled();
+    const broken = await db.read(async (sql) => {
+      const found = await findBest(sql);
+      show(found);
+      return found.broken;
+    });
+    // A full disk must not stop the launch, and the next one tries again.
+    for (const pack of broken) await drop(pack).catch(() => {});
+  }
+
+  /** So that the download is offered again. */
+  async function drop(pack) {
+    await files.remove(fileNameOf(pack));
+    await db.write((tx) => deletePack(tx, pack.sha256));
+    await refreshPacks();
   }
 
   /** Under a test, the only change allowed is a new language that holds the test's questions. */
@@ -98,6 +112,8 @@ export function createPackService({ db, platform, client }) {
       }
       await deletePacks(tx, language);
       if (newPack) await savePack(tx, newPack);
+      const found = await findBest(tx, { ...newPack, course: newCourse });
+      tx.afterCommit(() => show(found));
     });
 
   async function noteUnfinished(pack, status) {
@@ -121,12 +137,10 @@ export function createPackService({ db, platform, client }) {
       });
       const whole = { ...pack, status: 'ready', downloadedBytes: sizeBytes };
       await replaceInstalled(language, { pack: whole, course });
-      opened = { sha256: pack.sha256, course };
     } catch (error) {
       await noteUnfinished(pack, 'failed').catch(() => {});
       throw error;
     }
-    await openInstalled();
     await sweepFiles();
   }
 
@@ -157,7 +171,6 @@ export function createPackService({ db, platform, client }) {
     remove: (language) =>
       inTurn(async () => {
         await replaceInstalled(language);
-        await openInstalled();
         await sweepFiles();
       }),
 
@@ -166,6 +179,8 @@ export function createPackService({ db, platform, client }) {
       isRemovingAll = true;
       return inTurn(async () => {
         isRemovingAll = false;
+        // The files go first: on a full disk, they free the space that the wipe needs.
+        await Promise.all((await files.list()).map(files.remove));
         await db.write(deleteAllPacks);
         await openInstalled();
         await sweepFiles();

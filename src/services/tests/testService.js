@@ -19,7 +19,8 @@ export function createTestService({ db, platform, packs, ledger }) {
   /** One test runs at a time: if one is under way, that is the one that opens. */
   async function open(create) {
     const session = await db.write(async (tx) => (await findActiveSession(tx)) ?? create(tx));
-    hold(session);
+    // After a double tap, the session in memory may already be ahead of this copy.
+    if (session?.id !== active.store.getState().session?.id) hold(session);
     return session && testIdOf(session);
   }
 

@@ -1,6 +1,7 @@
 import { DataSource } from 'typeorm';
 import { Account, Session, Snapshot } from './entities.js';
 import { CreateBackupTables1799280000000 } from './migrations/1799280000000-CreateBackupTables.js';
+import { AddSnapshotProgress1799360000000 } from './migrations/1799360000000-AddSnapshotProgress.js';
 
 const MIGRATION_LOCK = 1;
 
@@ -10,7 +11,7 @@ export const databaseOptions = (url) => ({
   connectTimeoutMS: 10_000,
   installExtensions: false,
   entities: [Account, Session, Snapshot],
-  migrations: [CreateBackupTables1799280000000],
+  migrations: [CreateBackupTables1799280000000, AddSnapshotProgress1799360000000],
 });
 
 /** Connects and migrates. The lock makes instances that start together take turns. */

@@ -38,6 +38,7 @@ export const Snapshot = new EntitySchema({
     accountId: { name: 'account_id', type: 'uuid', primary: true },
     revision: { type: 'integer' },
     uploadId: { name: 'upload_id', type: 'uuid' },
+    progress: { type: 'integer', default: 0 },
     schemaVersion: { name: 'schema_version', type: 'integer' },
     gzip: { type: 'bytea' },
     updatedAt: { name: 'updated_at', type: 'timestamptz' },

@@ -19,32 +19,35 @@ export class PostgresSnapshotStore {
     return this.snapshots.existsBy({ accountId });
   }
 
-  async save(snapshot) {
+  async save(upload) {
     try {
-      return (await this.upsert(snapshot)) ? 'saved' : await this.whyRefused(snapshot);
+      return (await this.upsert(upload)) ?? { refusal: await this.whyRefused(upload) };
     } catch (error) {
-      if (error.code === FOREIGN_KEY_VIOLATION) return 'noAccount';
+      if (error.code === FOREIGN_KEY_VIOLATION) return { refusal: 'noAccount' };
       throw error;
     }
   }
 
   /** One statement, so PostgreSQL settles races between instances. */
-  async upsert({ accountId, revision, uploadId, schemaVersion, gzip, updatedAt }) {
-    const written = await this.snapshots.sql`
+  async upsert({ accountId, baseRevision, uploadId, progress, schemaVersion, gzip, updatedAt }) {
+    const [written] = await this.snapshots.sql`
       INSERT INTO snapshots AS stored
-        (account_id, revision, upload_id, schema_version, gzip, updated_at)
-      VALUES (${accountId}, ${revision}, ${uploadId}, ${schemaVersion}, ${gzip}, ${updatedAt})
+        (account_id, revision, upload_id, progress, schema_version, gzip, updated_at)
+      VALUES (${accountId}, ${baseRevision + 1}, ${uploadId}, ${progress}, ${schemaVersion},
+        ${gzip}, ${updatedAt})
       ON CONFLICT (account_id) DO UPDATE SET
-        revision = excluded.revision,
+        revision = CASE WHEN stored.upload_id = excluded.upload_id AND stored.gzip = excluded.gzip
+          THEN stored.revision ELSE stored.revision + 1 END,
         upload_id = excluded.upload_id,
+        progress = excluded.progress,
         schema_version = excluded.schema_version,
         gzip = excluded.gzip,
         updated_at = excluded.updated_at
       WHERE stored.schema_version <= excluded.schema_version
-        AND (stored.revision + 1 = excluded.revision
-          OR (stored.revision, stored.upload_id) = (excluded.revision, excluded.upload_id))
+        AND CASE WHEN stored.upload_id = excluded.upload_id
+          THEN stored.progress <= excluded.progress ELSE stored.revision = ${baseRevision} END
       RETURNING revision`;
-    return written.length === 1;
+    return written;
   }
 
   async whyRefused({ accountId, schemaVersion }) {
