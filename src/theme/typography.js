@@ -27,3 +27,17 @@ export const textStyles = {
   captionBold: set(fonts.bodyBold, 12, 18),
   eyebrow: { ...set(fonts.bodyBold, 12, 18), letterSpacing: 0.8, textTransform: 'uppercase' },
 };
+
+/** Sentences follow the phone's text size all the way. Headings start larger, so they stop sooner. */
+export const mostTextScale = {
+  score: 1,
+  display: 1.2,
+  hero: 1.3,
+  section: 1.4,
+  title: 1.6,
+  header: 1.7,
+  button: 1.4,
+};
+
+/** Text on a bar or a keypad stops here, so that large text leaves room for the lesson. */
+export const BAR_TEXT_SCALE = 1.2;

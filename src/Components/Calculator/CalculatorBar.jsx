@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton, Key, SegmentedControl } from '@/Components/Common';
 import { useTranslation } from '@/i18n';
 import { useCalculatorStore } from '@/stores/useCalculatorStore';
-import { colors, lips, radii, space } from '@/theme';
+import { BAR_TEXT_SCALE, colors, lips, radii, space } from '@/theme';
 
 const TABS = ['scientific', 'graph'];
 const ANGLES = ['deg', 'rad'];
@@ -27,7 +27,7 @@ function AngleSwitch() {
           variant={each === angle ? 'captionBold' : 'caption'}
           color={each === angle ? colors.white : colors.softInk}
           centered
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           style={[styles.angle, each === angle && styles.chosen]}
         >
           {t(`calculator.angle.${each}.short`)}
@@ -48,6 +48,7 @@ export function CalculatorBar({ isDocked }) {
         options={TABS.map((value) => ({ value, title: t(`calculator.tabs.${value}`) }))}
         value={tab}
         onChange={showTab}
+        maxFontSizeMultiplier={1}
         style={styles.tabs}
       />
       <AngleSwitch />

@@ -1,7 +1,7 @@
 import { Platform, StyleSheet, Text } from 'react-native';
 
 import { withRunsInOrder } from '@/i18n/bidi';
-import { colors, textStyles } from '@/theme';
+import { colors, mostTextScale, textStyles } from '@/theme';
 
 import { useWriting } from './Direction';
 import { variantStyle } from './textStyle';
@@ -19,7 +19,11 @@ export function AppText({ variant = 'body', color = colors.ink, centered, style,
   const alignment = centered ? styles.centered : styles[direction];
 
   return (
-    <Text style={[variantStyle(variant, text), { color }, alignment, style]} {...props}>
+    <Text
+      maxFontSizeMultiplier={mostTextScale[variant]}
+      style={[variantStyle(variant, text), { color }, alignment, style]}
+      {...props}
+    >
       {text ? prepared(text, variant, language) : props.children}
     </Text>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/i18n';
-import { colors, column, space } from '@/theme';
+import { BAR_TEXT_SCALE, colors, column, space } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -13,7 +13,13 @@ export function Header({ title, onBack, children }) {
     <View style={styles.bar}>
       <View style={styles.row}>
         {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
-        <AppText role="heading" variant="header" numberOfLines={2} style={styles.title}>
+        <AppText
+          role="heading"
+          variant="header"
+          numberOfLines={2}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
         {children}

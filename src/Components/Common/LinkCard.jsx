@@ -22,7 +22,7 @@ export function LinkCard({ icon, title, detail, expanded, tone = 'cream', ...pro
       faceStyle={styles.face}
       {...props}
     >
-      <IconTile round icon={icon} size={48} />
+      <IconTile optional round icon={icon} size={48} />
       <View style={styles.words}>
         <AppText variant="header">{title}</AppText>
         <AppText variant="support" color={colors.softInk}>

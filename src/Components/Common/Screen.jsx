@@ -17,6 +17,8 @@ export function ScreenBody({ contentStyle, ...props }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView
+      // A keyboard can then scroll a page that holds only text.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.body, { paddingBottom: space.lg + bottom }, contentStyle]}
       {...props}

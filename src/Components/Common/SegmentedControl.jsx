@@ -1,14 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useLargeText } from '@/hooks/useRoom';
 import { lips, radii, space, tones } from '@/theme';
 
 import { AppText } from './AppText';
 import { Key } from './Key';
 
 /** One choice among a few `options`, each `{ value, title }`. */
-export function SegmentedControl({ label, options, value, onChange, style }) {
+export function SegmentedControl({ label, options, value, onChange, style, ...textProps }) {
+  const isLarge = useLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.row, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.row, isLarge && styles.wrapping, style]}
+    >
       {options.map((option) => {
         const tone = option.value === value ? 'picked' : 'plain';
         return (
@@ -24,7 +30,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             style={styles.segment}
             faceStyle={styles.face}
           >
-            <AppText variant="supportBold" color={tones[tone].ink} centered>
+            <AppText variant="supportBold" color={tones[tone].ink} centered {...textProps}>
               {option.title}
             </AppText>
           </Key>
@@ -36,6 +42,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
+  wrapping: { flexWrap: 'wrap' },
   segment: { flexGrow: 1, flexShrink: 1 },
   face: { paddingHorizontal: space.sm },
 });

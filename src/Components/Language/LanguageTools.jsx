@@ -10,7 +10,7 @@ import { ReadAloudButton } from './ReadAloudButton';
 import { useEnglishHelp } from './useEnglishHelp';
 
 /** The row of reading aids under a prompt or a step. `prose` is what can be read aloud. */
-export function LanguageTools({ prose }) {
+export function LanguageTools({ prose, style }) {
   const { t } = useTranslation();
   const { isTranslated, glossary, voice } = useEnglishHelp();
   const { isOn, toggle } = useEnglishBeside();
@@ -18,7 +18,7 @@ export function LanguageTools({ prose }) {
   if (!isTranslated && glossary.length === 0 && !voice) return null;
 
   return (
-    <View style={styles.tools}>
+    <View style={[styles.tools, style]}>
       {isTranslated && (
         <Button
           compact

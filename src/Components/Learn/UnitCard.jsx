@@ -29,6 +29,7 @@ export function UnitCard({ unit, number, onPress }) {
           <AppText variant="title">{title}</AppText>
         </View>
         <IconTile
+          optional
           icon={complete ? 'checkmark-done' : UNIT_ICONS[unit.id]}
           tone={complete ? 'right' : 'accent'}
           size={56}

@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { AppText, Icon, Key } from '@/Components/Common';
 import { useBackupNeedsAttention } from '@/hooks/useBackup';
 import { useTranslation } from '@/i18n';
-import { OUTLINE, colors, column, radii, space } from '@/theme';
+import { BAR_TEXT_SCALE, OUTLINE, colors, column, radii, space } from '@/theme';
 
 const ICONS = {
   Learn: 'book',
@@ -49,7 +49,7 @@ export function TabBar({ state, navigation, insets }) {
                 variant={selected ? 'captionBold' : 'caption'}
                 color={color}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={BAR_TEXT_SCALE}
               >
                 {title}
               </AppText>

@@ -6,7 +6,7 @@ import { colors, space } from '@/theme';
 export function StatusRow({ icon, tone, title, titleVariant = 'header', detail }) {
   return (
     <View style={styles.row}>
-      <IconTile round icon={icon} tone={tone} size={48} />
+      <IconTile optional round icon={icon} tone={tone} size={48} />
       <View style={styles.words}>
         <AppText variant={titleVariant}>{title}</AppText>
         {detail ? (

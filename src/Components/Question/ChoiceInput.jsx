@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/Components/Common';
+import { useLargeText } from '@/hooks/useRoom';
 import { useTranslation } from '@/i18n';
 import { space } from '@/theme';
 
@@ -13,10 +14,12 @@ const LONGEST_IN_TWO_COLUMNS = 6;
 export function ChoiceInput({ question, response, onChange, revealed, crossedOut, onCrossOut }) {
   const { t } = useTranslation();
   const { say, withState } = useOptionWords();
+  const isLarge = useLargeText();
   const several = question.type === 'multiSelect';
   const twoColumns =
     question.type === 'numericChoice' &&
     !onCrossOut &&
+    !isLarge &&
     longestLength(question.options) <= LONGEST_IN_TWO_COLUMNS;
 
   function pick(id) {

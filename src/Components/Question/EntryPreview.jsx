@@ -4,7 +4,7 @@ import { AppText } from '@/Components/Common';
 import { Formula } from '@/Components/Math';
 import { useTranslation } from '@/i18n';
 import { entryTex, readEntry } from '@/rules/gridInEntry';
-import { colors, space } from '@/theme';
+import { BAR_TEXT_SCALE, colors, space } from '@/theme';
 
 /** The entry as it will be graded, so that 31/2 is not taken for three and a half. */
 export function EntryPreview({ entry }) {
@@ -14,7 +14,13 @@ export function EntryPreview({ entry }) {
     <View style={styles.preview}>
       {text && (
         <>
-          <AppText variant="caption" color={colors.softInk} numberOfLines={2} style={styles.label}>
+          <AppText
+            variant="caption"
+            color={colors.softInk}
+            numberOfLines={2}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            style={styles.label}
+          >
             {t('question.gridIn.readsAs')}
           </AppText>
           <View testID="entry-preview">

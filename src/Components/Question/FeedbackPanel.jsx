@@ -14,7 +14,7 @@ import { useReaderFocus } from '@/hooks/useReaderFocus';
 import { useTranslation } from '@/i18n';
 import { gradeResponse } from '@/rules/questionTypes';
 import { useCalculatorStore } from '@/stores/useCalculatorStore';
-import { OUTLINE, colors, column, radii, space, tones } from '@/theme';
+import { BAR_TEXT_SCALE, OUTLINE, colors, column, radii, space, tones } from '@/theme';
 
 import { Explanation } from './Explanation';
 
@@ -70,7 +70,13 @@ export function FeedbackPanel({
       <View style={[styles.heading, { backgroundColor: tone.face }]}>
         <Icon name={icon} size={30} color={tone.edge} />
         <View style={styles.verdict}>
-          <AppText ref={verdictRef} role="alert" variant="section" color={tone.ink}>
+          <AppText
+            ref={verdictRef}
+            role="alert"
+            variant="section"
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            color={tone.ink}
+          >
             {title}
           </AppText>
           {reward ? <Pill text={reward} tone="plain" /> : null}

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { IconButton, LeftToRight } from '@/Components/Common';
 import { useTranslation } from '@/i18n';
-import { colors, column, fonts, radii, space } from '@/theme';
+import { BAR_TEXT_SCALE, colors, column, fonts, radii, space } from '@/theme';
 
 import { EntryPreview } from './EntryPreview';
 import { GridInKeypad } from './GridInKeypad';
@@ -48,7 +48,7 @@ export function GridInInput({ question, response, onChange, onSubmit }) {
             autoCorrect={false}
             blurOnSubmit={false}
             maxLength={MOST_CHARACTERS}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
             value={response}
             onChangeText={onChange}
             onSubmitEditing={onSubmit}

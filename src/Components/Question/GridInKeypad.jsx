@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Key, LeftToRight } from '@/Components/Common';
 import { useTranslation } from '@/i18n';
-import { lips, radii } from '@/theme';
+import { BAR_TEXT_SCALE, lips, radii } from '@/theme';
 
 const typing = (text, name) => ({ id: text, text, name, edit: (entry) => entry + text });
 const digits = (row) => [...row].map((digit) => typing(digit));
@@ -39,13 +39,17 @@ export const GridInKeypad = memo(function GridInKeypad({ keyHeight, onEdit }) {
                 style={{ minHeight: keyHeight }}
               >
                 {text && (
-                  <AppText variant="section" maxFontSizeMultiplier={1.2}>
+                  <AppText variant="section" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
                     {text}
                   </AppText>
                 )}
                 {id === 'erase' && <Icon name="backspace-outline" />}
                 {id === 'clear' && (
-                  <AppText variant="supportBold" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                  <AppText
+                    variant="supportBold"
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={BAR_TEXT_SCALE}
+                  >
                     {t('question.gridIn.clear')}
                   </AppText>
                 )}

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Direction, ScreenBody } from '@/Components/Common';
@@ -6,7 +6,7 @@ import { Figure } from '@/Components/Figure';
 import { LanguageTools } from '@/Components/Language/LanguageTools';
 import { Prose } from '@/Components/Math';
 import { useReaderFocus } from '@/hooks/useReaderFocus';
-import { useCrowdedByCalculator } from '@/hooks/useRoom';
+import { useCrowdedByCalculator, useShortScreen } from '@/hooks/useRoom';
 import { directionOfText } from '@/i18n/bidi';
 import { radii, space } from '@/theme';
 
@@ -28,13 +28,15 @@ const INPUTS = {
   matchPairs: { Input: MatchInput },
 };
 
-const Prompt = memo(function Prompt({ question, takesFocus }) {
+const Prompt = memo(function Prompt({ question, takesFocus, cardRef, wordsRef }) {
   const start = useReaderFocus();
   return (
-    <Card tone="cream" style={styles.prompt}>
+    <Card ref={cardRef} tone="cream" style={styles.prompt}>
       {question.figure && <Figure figure={question.figure} />}
-      <Prose ref={takesFocus ? start : undefined} text={question.prompt} variant="prompt" />
-      <LanguageTools prose={question.prompt} />
+      <View ref={wordsRef}>
+        <Prose ref={takesFocus ? start : undefined} text={question.prompt} variant="prompt" />
+      </View>
+      <LanguageTools prose={question.prompt} style={styles.tools} />
     </Card>
   );
 });
@@ -47,14 +49,26 @@ const Prompt = memo(function Prompt({ question, takesFocus }) {
 export function QuestionView({ above, hints = [], submitted, children, ...inputProps }) {
   const { question, response, revealed } = inputProps;
   const { Input, docked } = INPUTS[question.type];
-  const { scrollProps, scrollIntoView } = useScrollIntoView();
+  const { scrollProps, scrollTo, scrollIntoView } = useScrollIntoView();
   const isCrowded = useCrowdedByCalculator();
+  const isUnderFeedback = useShortScreen() && revealed && !above;
+  const card = useRef(null);
+  const words = useRef(null);
+
+  // A panel leaves a short screen only a few lines, and they go to the words of the question.
+  useEffect(() => {
+    if (!isCrowded && !isUnderFeedback) return undefined;
+    const frame = requestAnimationFrame(() =>
+      scrollTo(card.current.offsetTop + words.current.offsetTop - space.sm),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, [isCrowded, isUnderFeedback, scrollTo]);
 
   return (
     <View key={question.id} testID={`question:${question.id}`} style={styles.view}>
       <ScreenBody {...scrollProps} keyboardShouldPersistTaps="always" contentStyle={styles.body}>
         {above}
-        <Prompt question={question} takesFocus={!above} />
+        <Prompt question={question} takesFocus={!above} cardRef={card} wordsRef={words} />
         {hints.map((hint) => (
           <Hint key={hint} text={hint} onLayout={scrollIntoView} />
         ))}
@@ -65,7 +79,7 @@ export function QuestionView({ above, hints = [], submitted, children, ...inputP
         )}
         {children}
       </ScreenBody>
-      {!revealed && (
+      {!revealed && !isCrowded && (
         <ResponseProblem question={question} response={response} submitted={submitted} />
       )}
       {docked && !revealed && !isCrowded && <Input {...inputProps} />}
@@ -77,4 +91,5 @@ const styles = StyleSheet.create({
   view: { flex: 1 },
   body: { paddingTop: space.sm, paddingBottom: space.lg },
   prompt: { borderRadius: radii.prompt },
+  tools: { marginTop: -space.sm, marginBottom: -space.sm, marginEnd: -space.sm },
 });

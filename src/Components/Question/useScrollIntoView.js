@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { space } from '@/theme';
@@ -13,11 +13,15 @@ export function useScrollIntoView() {
     visibleHeight.current = nativeEvent.layout.height;
   }
 
+  const scrollTo = useCallback(
+    (y) => scroll.current?.scrollTo({ y: Math.max(0, y), animated: !reducedMotion }),
+    [reducedMotion],
+  );
+
   function scrollIntoView({ nativeEvent: { layout } }) {
     const showingItsFoot = layout.y + layout.height + space.lg - visibleHeight.current;
-    const y = Math.max(0, Math.min(layout.y, showingItsFoot));
-    scroll.current?.scrollTo({ y, animated: !reducedMotion });
+    scrollTo(Math.min(layout.y, showingItsFoot));
   }
 
-  return { scrollProps: { ref: scroll, onLayout }, scrollIntoView };
+  return { scrollProps: { ref: scroll, onLayout }, scrollTo, scrollIntoView };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Sheet } from '@/Components/Common';
 import { Figure } from '@/Components/Figure';
 import { Formula, Prose } from '@/Components/Math';
+import { useLargeText } from '@/hooks/useRoom';
 import { useTranslation } from '@/i18n';
 import { colors, radii, space } from '@/theme';
 
@@ -22,11 +23,12 @@ function Heading({ name }) {
 
 const FormulaGroup = memo(function FormulaGroup({ name }) {
   const { t } = useTranslation();
+  const isLarge = useLargeText();
   return (
     <View style={styles.group}>
       <Heading name={name} />
       {FORMULA_GROUPS[name].map(({ id, figure, formulas, wide }) => (
-        <Card key={id} style={[styles.card, wide && styles.wide]}>
+        <Card key={id} style={[styles.card, (wide || isLarge) && styles.wide]}>
           <AppText variant="captionBold" color={colors.softInk} centered>
             {t(`reference.shapes.${id}.title`)}
           </AppText>

@@ -5,7 +5,7 @@ import { AppText, Button, Dialog, Icon, Key, ProgressBar } from '@/Components/Co
 import { useStored } from '@/hooks/useStored';
 import { useTranslation } from '@/i18n';
 import { ANSWERS_FOR_A_DAY } from '@/rules/streak';
-import { colors, lips, radii, space } from '@/theme';
+import { BAR_TEXT_SCALE, colors, lips, radii, space } from '@/theme';
 
 /** The streak, and how far today is from counting. A tap explains it. */
 export function StreakChip() {
@@ -32,13 +32,23 @@ export function StreakChip() {
         faceStyle={styles.face}
       >
         <Icon name={todayCounts ? 'flame' : 'flame-outline'} size={20} color={colors.rust} />
-        <AppText variant="label" color={colors.rustDark} style={styles.count}>
+        <AppText
+          variant="label"
+          color={colors.rustDark}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          style={styles.count}
+        >
           {formatNumber(current)}
         </AppText>
         {todayCounts ? (
           <Icon name="checkmark-circle" size={18} color={colors.green} />
         ) : (
-          <AppText variant="captionBold" color={colors.softInk} style={styles.today}>
+          <AppText
+            variant="captionBold"
+            color={colors.softInk}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            style={styles.today}
+          >
             {t('common.fraction', { part: answersToday, whole: ANSWERS_FOR_A_DAY })}
           </AppText>
         )}

@@ -5,6 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '@/Components/Common';
 import { Drawing } from '@/Components/Figure/Drawing';
 import { fitSolids, turnedDrawing } from '@/figures/solid/layout';
+import { useShortScreen } from '@/hooks/useRoom';
 import { useTranslation } from '@/i18n';
 import { colors, space } from '@/theme';
 
@@ -16,6 +17,7 @@ import { useTurning } from './useTurning';
 /** Solids that turn. They are drawn flat at once, and lit in the same place when GL is ready. */
 export function TurningSolid({ figure, width, measure }) {
   const { t } = useTranslation();
+  const isShort = useShortScreen();
   const { SolidCanvas } = useSolidCanvas();
   const { hasSlot, claim } = useCanvasSlot();
   const { view, drag, isResting, turn, reset } = useTurning(claim);
@@ -52,9 +54,11 @@ export function TurningSolid({ figure, width, measure }) {
           />
         </View>
       </GestureDetector>
-      <AppText aria-hidden variant="caption" color={colors.softInk}>
-        {t('solid.dragToTurn')}
-      </AppText>
+      {!isShort && (
+        <AppText aria-hidden variant="caption" color={colors.softInk}>
+          {t('solid.dragToTurn')}
+        </AppText>
+      )}
       <TurnButtons isResting={isResting} onTurn={turn} onReset={reset} />
     </View>
   );

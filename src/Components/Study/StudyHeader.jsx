@@ -6,7 +6,7 @@ import { AppText, IconButton, ProgressBar } from '@/Components/Common';
 import { GlobeButton } from '@/Components/Language/GlobeButton';
 import { ReferenceButton } from '@/Components/Reference';
 import { useTranslation } from '@/i18n';
-import { colors, column, space } from '@/theme';
+import { BAR_TEXT_SCALE, colors, column, space } from '@/theme';
 
 /** Closing asks nothing, because every step and answer is already saved. */
 export function StudyHeader({ title, share, withTools }) {
@@ -17,7 +17,13 @@ export function StudyHeader({ title, share, withTools }) {
     <View style={styles.row}>
       <IconButton icon="close" tone="cream" label={t('common.close')} onPress={navigation.goBack} />
       <View style={styles.place}>
-        <AppText role="heading" variant="captionBold" color={colors.softInk} numberOfLines={2}>
+        <AppText
+          role="heading"
+          variant="captionBold"
+          color={colors.softInk}
+          numberOfLines={2}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >
           {title}
         </AppText>
         <ProgressBar label={title} share={share} height={16} />

@@ -22,7 +22,7 @@ export function StepCard({ ref, steps, index, width, take, still, onOpenCalculat
         <AppText variant="eyebrow" color={colors.rust} style={styles.position}>
           {t('worked.position', { step: index + 1, total: steps.length })}
         </AppText>
-        <LanguageTools prose={stepAsProse(step)} />
+        <LanguageTools prose={stepAsProse(step)} style={styles.tools} />
       </View>
       <Prose text={step.caption} />
       {step.math && (
@@ -50,6 +50,7 @@ export function StepCard({ ref, steps, index, width, take, still, onOpenCalculat
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
   position: { flexGrow: 1 },
+  tools: { marginVertical: -6, marginEnd: -space.sm },
   card: {
     borderRadius: radii.prompt,
     paddingVertical: space.md,

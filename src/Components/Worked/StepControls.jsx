@@ -1,12 +1,15 @@
 import { StyleSheet } from 'react-native';
 
 import { Button, IconButton, ScreenFooter } from '@/Components/Common';
+import { useCrowdedByCalculator } from '@/hooks/useRoom';
 import { useTranslation } from '@/i18n';
 import { lips, radii } from '@/theme';
 
 export function StepControls({ isFirst, isLast, canReplay, onBack, onReplay, onNext }) {
   const { t } = useTranslation();
+  const isCrowded = useCrowdedByCalculator();
   const key = { lip: lips.standard, radius: radii.control, style: styles.key };
+  if (isCrowded) return null;
 
   return (
     <ScreenFooter style={styles.row}>

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Key } from '@/Components/Common';
+import { useLargeText } from '@/hooks/useRoom';
 import { colors, lips, space } from '@/theme';
 
 import { useTestWords } from '../useTestWords';
@@ -11,6 +12,7 @@ import { OutcomePill } from './OutcomePill';
 export const AnswerCard = memo(function AnswerCard({ answer, testId, filter, index }) {
   const { t, formatClock, nameQuestion } = useTestWords();
   const navigation = useNavigation();
+  const isLarge = useLargeText();
   const words = {
     question: nameQuestion(answer),
     outcome: t(`exam.result.outcome.${answer.outcome}`),
@@ -33,7 +35,11 @@ export const AnswerCard = memo(function AnswerCard({ answer, testId, filter, ind
         <OutcomePill outcome={answer.outcome} />
       </View>
       <View style={styles.row}>
-        <AppText variant="support" color={colors.softInk} style={styles.grow}>
+        <AppText
+          variant="support"
+          color={colors.softInk}
+          style={isLarge ? styles.line : styles.fill}
+        >
           {words.skill}
         </AppText>
         <Icon name="time-outline" size={16} color={colors.softInk} />
@@ -47,6 +53,8 @@ export const AnswerCard = memo(function AnswerCard({ answer, testId, filter, ind
 
 const styles = StyleSheet.create({
   face: { alignItems: 'stretch', gap: space.xs, padding: space.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  grow: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  grow: { flexGrow: 1 },
+  fill: { flex: 1 },
+  line: { width: '100%' },
 });

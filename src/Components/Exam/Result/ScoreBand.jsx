@@ -28,7 +28,7 @@ export function ScoreBand({ result }) {
         <AppText variant="eyebrow" color={colors.softInk} centered>
           {t(range ? 'exam.result.estimate' : 'exam.result.yourScore')}
         </AppText>
-        <AppText testID="test-score" variant="score" maxFontSizeMultiplier={1} centered>
+        <AppText testID="test-score" variant="score" centered>
           {formatScore(result)}
         </AppText>
         {sectionScore && (

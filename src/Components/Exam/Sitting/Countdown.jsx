@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Key } from '@/Components/Common';
 import { useActiveTest } from '@/hooks/useActiveTest';
 import { WARNING_SECONDS, secondsLeft } from '@/rules/testSession';
-import { colors, radii, space } from '@/theme';
+import { BAR_TEXT_SCALE, colors, radii, space } from '@/theme';
 
 import { useTestWords } from '../useTestWords';
 
@@ -14,7 +14,7 @@ function Digits({ time, color }) {
       testID="countdown"
       variant="title"
       color={color}
-      maxFontSizeMultiplier={1.2}
+      maxFontSizeMultiplier={BAR_TEXT_SCALE}
       style={styles.digits}
     >
       {time}
@@ -54,7 +54,7 @@ export function Countdown() {
         variant="captionBold"
         color={colors.rust}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
       >
         {t(isHidden ? 'exam.sitting.show' : 'exam.sitting.hide')}
       </AppText>

@@ -8,7 +8,7 @@ import { useQuestion, useTestsInEnglish } from '@/hooks/useCourse';
 import { useReaderFocus } from '@/hooks/useReaderFocus';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
-import { colors, lips, radii, space } from '@/theme';
+import { BAR_TEXT_SCALE, colors, lips, radii, space } from '@/theme';
 
 import { MissingQuestion } from '../MissingQuestion';
 import { useWarmQuestion } from './useWarmQuestion';
@@ -25,7 +25,7 @@ function CrossOutSwitch({ isOn, onPress }) {
       radius={radii.small}
       onPress={onPress}
     >
-      <AppText variant="captionBold" maxFontSizeMultiplier={1.2} style={styles.struck}>
+      <AppText variant="captionBold" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.struck}>
         {t('exam.sitting.crossOutMark')}
       </AppText>
     </Key>
