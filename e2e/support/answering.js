@@ -4,27 +4,17 @@ export { rightResponse } from '../../src/rules/questionTypes.js';
 
 const QUESTION_PREFIX = 'question:';
 
-const tapOption = (view, id) => view.getByTestId(`option:${id}`).click();
-
-async function tapInOrder(view, _question, ids) {
-  for (const id of ids) await tapOption(view, id);
-}
-
-async function tapPairs(view, question, ids) {
-  for (const [row, left] of optionsOnSide(question, 'left').entries()) {
-    if (ids[row] !== null) await tapInOrder(view, question, [left.id, ids[row]]);
+/** The test ids to tap, in order, to enter a response. */
+export function tapsFor(question, response) {
+  if (question.type === 'gridIn') {
+    return [...response.replace('-', '−')].map((character) => `keypad:${character}`);
   }
+  const pairs = () =>
+    optionsOnSide(question, 'left').flatMap(({ id }, row) =>
+      response[row] ? [id, response[row]] : [],
+    );
+  return (question.type === 'matchPairs' ? pairs() : response).map((id) => `option:${id}`);
 }
-
-async function tapKeypad(view, _question, entry) {
-  const toggle = view.getByTestId('keypad:toggle');
-  if ((await toggle.getAttribute('aria-expanded')) === 'false') await toggle.click();
-  for (const character of entry.replace('-', '−')) {
-    await view.getByTestId(`keypad:${character}`).click();
-  }
-}
-
-const TAPS = { gridIn: tapKeypad, matchPairs: tapPairs };
 
 /** The id of the question on screen. */
 export async function shownQuestionId(page) {
@@ -35,7 +25,11 @@ export async function shownQuestionId(page) {
 /** Enters a response into an unanswered question by tapping, in any language. It does not check. */
 export async function enterResponse(page, question, response) {
   const view = page.getByTestId(QUESTION_PREFIX + question.id).last();
-  await (TAPS[question.type] ?? tapInOrder)(view, question, response);
+  if (question.type === 'gridIn') {
+    const toggle = view.getByTestId('keypad:toggle');
+    if ((await toggle.getAttribute('aria-expanded')) === 'false') await toggle.click();
+  }
+  for (const testId of tapsFor(question, response)) await view.getByTestId(testId).click();
 }
 
 /** A response that can be checked and is wrong. */
