@@ -2,7 +2,7 @@ import { existsSync, mkdirSync, readFileSync, readdirSync, rmSync, writeFileSync
 import { join } from 'node:path';
 
 import { SOURCE_LANGUAGE } from '../../src/course/format.js';
-import { remembered } from '../../src/course/remembered.js';
+import { remember } from '../../src/rules/remember.js';
 import { starterLessonIds } from '../outline.js';
 import { withBreakPoints } from '../translating/breakPoints.js';
 import { extractMessages } from '../translating/messages.js';
@@ -66,7 +66,7 @@ export async function buildCourse({
   const stamps = readJson(stampsFile);
   const sources = hashOf(sourceFiles());
   const packFile = (language) => join(packsFolder, index[language].file);
-  const translator = remembered(() => packTranslator(readFileSync(packFile(SOURCE_LANGUAGE))));
+  const translator = remember(() => packTranslator(readFileSync(packFile(SOURCE_LANGUAGE))));
 
   // Covers what was built as well as its sources, so a deleted pack is built again.
   function stampOf(language) {

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { SOURCE_LANGUAGE } from '../../src/course/format.js';
-import { remembered } from '../../src/course/remembered.js';
+import { remember } from '../../src/rules/remember.js';
 import { resolve } from '../../src/course/resolve.js';
 import { clean } from '../kit/draw.js';
 import { isNumeric } from '../kit/numbers.js';
@@ -10,7 +10,7 @@ import { Formula, Literal, Prose, isPrintable } from '../kit/values.js';
 export const sha256 = (data) => createHash('sha256').update(data).digest('hex');
 
 /** Derived from the English, so a reworded sentence has no translation until it gets a new one. */
-const messageId = remembered((english) => sha256(english).slice(0, 10));
+const messageId = remember((english) => sha256(english).slice(0, 10));
 
 export const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value, key)]));

@@ -1,4 +1,4 @@
-import { remembered } from '../../src/course/remembered.js';
+import { remember } from '../../src/rules/remember.js';
 import { bind, linksOf } from './bind.js';
 import { compile, contains, lettersIn } from './compile.js';
 import { compileLink, isAlwaysTrue } from './relations.js';
@@ -56,7 +56,7 @@ function solveLinks(links) {
 }
 
 // A check runs once for each candidate answer, and mostly solves the same equation each time.
-const solveOnce = remembered((json) => solveLinks(JSON.parse(json)));
+const solveOnce = remember((json) => solveLinks(JSON.parse(json)));
 
 /** The real solutions for the one letter that has no value, in increasing order. */
 export function solve(source, values) {

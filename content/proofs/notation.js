@@ -1,4 +1,4 @@
-import { remembered } from '../../src/course/remembered.js';
+import { remember } from '../../src/rules/remember.js';
 import { breakFormula } from '../../src/typeset/lines.js';
 import { typeset } from '../../src/typeset/typeset.js';
 import { undecorated } from '../evaluator/tokens.js';
@@ -51,7 +51,7 @@ function fitFaults(tex, { ems, lines: mostLines, display }) {
     return [`\\(${tex}\\) does not typeset: ${error.message}`];
   }
 }
-const fitFaultsIn = remembered((room) => remembered((tex) => fitFaults(tex, room)));
+const fitFaultsIn = remember((room) => remember((tex) => fitFaults(tex, room)));
 
 /** Every formula in `data` must typeset, fit and look as it would in a textbook. */
 export function notationFaults(data, room = ROOMS.prose) {

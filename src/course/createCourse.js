@@ -1,3 +1,4 @@
+import { remember } from '../rules/remember.js';
 import {
   PACK_FORMAT,
   PackError,
@@ -7,50 +8,56 @@ import {
   sectionNames,
   templateIdOf,
 } from './format.js';
-import { remembered } from './remembered.js';
 import { resolve } from './resolve.js';
+
+// Enough for a full test section, and bounded so that a long sitting does not fill memory.
+const CACHED_QUESTIONS = 64;
+const CACHED_ENTRIES = 12;
 
 function lessonsIn(language, { has, hasLesson, read }) {
   const readOf = (lessonId, entry) => read(sectionNames.lesson(lessonId), entry);
 
-  const stringsOf = remembered((section) => {
+  const stringsOf = remember((section) => {
     const english = read(section, entryNames.strings);
     const translated = sectionNames.translated(section);
     if (language === SOURCE_LANGUAGE || !has(translated)) return english;
     return { ...english, ...read(translated, entryNames.strings) };
-  });
+  }, CACHED_ENTRIES);
   const resolved = (section, data) => resolve(data, { strings: stringsOf(section), language });
   const resolvedIn = (lessonId, data) => resolved(sectionNames.lesson(lessonId), data);
 
-  const lesson = remembered((id) =>
-    hasLesson(id) ? resolvedIn(id, readOf(id, entryNames.lesson)) : undefined,
+  const lesson = remember(
+    (id) => (hasLesson(id) ? resolvedIn(id, readOf(id, entryNames.lesson)) : undefined),
+    CACHED_ENTRIES,
   );
 
-  const packedVariants = remembered((templateId) => {
+  const packedVariants = remember((templateId) => {
     const lessonId = lessonIdOf(templateId);
     const isInPack = lesson(lessonId)?.templateIds.includes(templateId);
     return isInPack ? readOf(lessonId, entryNames.variants(templateId)) : [];
-  });
+  }, CACHED_ENTRIES);
 
-  const question = remembered((id) => {
+  const question = remember((id) => {
     const packed = packedVariants(templateIdOf(id)).find((variant) => variant.id === id);
     return packed && resolvedIn(lessonIdOf(id), packed);
-  });
+  }, CACHED_QUESTIONS);
 
-  const variants = remembered((templateId) =>
-    packedVariants(templateId).map(({ id }) => question(id)),
+  const variants = remember(
+    (templateId) => packedVariants(templateId).map(({ id }) => question(id)),
+    CACHED_ENTRIES,
   );
 
-  const glossary = remembered(() =>
+  const glossary = remember(() =>
     resolved(sectionNames.glossary, read(sectionNames.glossary, entryNames.glossary)),
   );
-  const termsByQuestion = remembered((lessonId) =>
-    hasLesson(lessonId) ? readOf(lessonId, entryNames.terms) : {},
+  const termsByQuestion = remember(
+    (lessonId) => (hasLesson(lessonId) ? readOf(lessonId, entryNames.terms) : {}),
+    CACHED_ENTRIES,
   );
-  const glossaryFor = remembered((questionId) => {
+  const glossaryFor = remember((questionId) => {
     const terms = termsByQuestion(lessonIdOf(questionId))[questionId] ?? [];
     return terms.map((term) => glossary().find((entry) => entry.term === term));
-  });
+  }, CACHED_QUESTIONS);
 
   return { lesson, variants, question, glossaryFor };
 }
@@ -62,16 +69,14 @@ export function createCourse({ has, read }) {
   if (manifest?.format !== PACK_FORMAT) throw new PackError('damaged');
 
   const hasLesson = (id) => has(sectionNames.lesson(id));
-  const inLanguage = remembered((language) => lessonsIn(language, { has, hasLesson, read }));
+  const inLanguage = remember((language) => lessonsIn(language, { has, hasLesson, read }));
 
   return {
     version: manifest.version,
     language: manifest.language,
     catalogue: read(sectionNames.course, entryNames.catalogue),
-    templates: remembered(() => read(sectionNames.templates, entryNames.templates)),
-    templatesOf: remembered((lessonId) =>
-      read(sectionNames.lesson(lessonId), entryNames.templates),
-    ),
+    templates: remember(() => read(sectionNames.templates, entryNames.templates)),
+    templatesOf: remember((lessonId) => read(sectionNames.lesson(lessonId), entryNames.templates)),
     hasLesson,
     ...inLanguage(manifest.language),
     english: inLanguage(SOURCE_LANGUAGE),

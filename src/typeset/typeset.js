@@ -7,11 +7,11 @@ import 'mathjax-full/js/input/tex/html/HtmlConfiguration.js';
 import { mathjax } from 'mathjax-full/js/mathjax.js';
 import { SVG } from 'mathjax-full/js/output/svg.js';
 
+import { remember } from '../rules/remember.js';
 import { readMeaning } from './readMeaning.js';
 import { readSymbols } from './readSymbols.js';
-import { remember } from './remember.js';
 
-const CACHED_FORMULAS = 400;
+const CACHED_FORMULAS = 120;
 
 RegisterHTMLHandler(liteAdaptor());
 

@@ -1,6 +1,6 @@
 import { outlineOf, paintFormula } from './paint';
 import { traceOutline } from './outlines';
-import { remember } from './remember';
+import { remember } from '../rules/remember.js';
 import { tryTypeset, typeset } from './typeset';
 
 const tex = String.raw;

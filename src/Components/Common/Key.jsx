@@ -5,7 +5,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { MIN_TARGET, OUTLINE, lips, radii, tones } from '@/theme';
 import { haptics } from '@/utils/haptics';
 
-const RELEASE = { toValue: 0, damping: 15, stiffness: 300, useNativeDriver: Platform.OS !== 'web' };
+const RELEASE = {
+  toValue: 0,
+  damping: 15,
+  stiffness: 300,
+  overshootClamping: true,
+  useNativeDriver: Platform.OS !== 'web',
+};
 
 /**
  * The one pressable: a face that sinks onto a fixed lip.

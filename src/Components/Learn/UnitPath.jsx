@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, ScreenBody } from '@/Components/Common';
@@ -11,7 +11,7 @@ import { colors, radii, space } from '@/theme';
 import { LessonPath, useRowHeight } from './LessonPath';
 
 /** A unit's lessons, grouped by skill, opened at the one to take next. */
-export function UnitPath({ unitId, history }) {
+export const UnitPath = memo(function UnitPath({ unitId, history }) {
   const { t } = useTranslation();
   const course = useCourse();
   const openLesson = useOpenLesson();
@@ -47,7 +47,7 @@ export function UnitPath({ unitId, history }) {
       ))}
     </ScreenBody>
   );
-}
+});
 
 function groupStops(course, unitId, history) {
   const lessons = course.catalogue.lessons.filter((lesson) => lesson.unitId === unitId);

@@ -10,6 +10,7 @@ import { WorkedExample } from '@/Components/Worked';
 import { useAction } from '@/hooks/useAction';
 import { useLesson, useQuestion } from '@/hooks/useCourse';
 import { useServices } from '@/hooks/useServices';
+import { useWarmQuestion } from '@/hooks/useWarmQuestion';
 import { useTranslation } from '@/i18n';
 import { LESSON_STEPS, STEP, runShare } from '@/rules/lessonSteps';
 import { XP } from '@/rules/xp';
@@ -31,6 +32,7 @@ export function LessonPlayer({ opened: { attempts, run: openedRun } }) {
   const lesson = useLesson(run.lessonId);
   const question = useQuestion(questionIds[questionIndex]);
   const title = t(`course.lessons.${lesson.id}`);
+  useWarmQuestion(questionIds[stepIndex === STEP.practice ? questionIndex + 1 : 0]);
 
   function moveTo(place) {
     const moved = { ...run, ...place };

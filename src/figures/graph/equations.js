@@ -2,7 +2,7 @@
 import { readRow, valueOfRow } from '../../calculator/readRows.js';
 import { sampleRow } from '../../calculator/sampleRow.js';
 import { statementTex } from '../../calculator/tex.js';
-import { remember } from '../../typeset/remember.js';
+import { remember } from '../../rules/remember.js';
 
 import { withValues } from './withValues.js';
 

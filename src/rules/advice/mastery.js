@@ -1,5 +1,5 @@
 import { lessonIdOf } from '../../course/format.js';
-import { remembered } from '../../course/remembered.js';
+import { remember } from '../remember.js';
 import { fitAbility } from '../abilityModel.js';
 import { dayNumber } from '../calendar.js';
 import { sumOf } from '../sumOf.js';
@@ -53,7 +53,7 @@ function standingFrom(answers, prior) {
  * leans on its skill and a skill on the rest. Each standing is fitted when it is first asked for.
  */
 export function assessMastery(answers, today) {
-  const ageOf = remembered((date) => Math.max(0, dayNumber(today) - dayNumber(date)));
+  const ageOf = remember((date) => Math.max(0, dayNumber(today) - dayNumber(date)));
   const weigh = (group = [], scope = 'skill') =>
     group.map(({ type, difficulty, correct, skipped, date }, newer) => {
       const halvings = ageOf(date) / HALF_LIFE_DAYS + newer / HALF_LIFE_ANSWERS[scope];
@@ -64,10 +64,10 @@ export function assessMastery(answers, today) {
   const byLesson = groupBy(answers, ({ questionId }) => lessonIdOf(questionId));
   const overall = standingFrom([...bySkill.values()].flatMap((group) => capped(weigh(group))));
 
-  const ofSkill = remembered((skillId) =>
+  const ofSkill = remember((skillId) =>
     standingFrom(weigh(bySkill.get(skillId)), { mean: overall.mean, sd: SPREAD.skill }),
   );
-  const ofLesson = remembered(({ id, skillId }) => {
+  const ofLesson = remember(({ id, skillId }) => {
     const prior = { mean: ofSkill(skillId).mean, sd: SPREAD.lesson };
     return standingFrom(weigh(byLesson.get(id), 'lesson'), prior);
   });

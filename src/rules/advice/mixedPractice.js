@@ -1,4 +1,4 @@
-import { remembered } from '../../course/remembered.js';
+import { remember } from '../remember.js';
 import { freshQuestion, questionIdsIn } from '../questionDraw.js';
 import { assessMastery } from './mastery.js';
 import { mainSkills, tellingTemplates } from './probing.js';
@@ -23,7 +23,7 @@ export function nextMixedQuestion({ templates, skills, answers, today, results }
   if (results.length === MIXED_LENGTH) return null;
   const known = [...results.map((result) => ({ ...result, date: today })).reverse(), ...answers];
   const mastery = assessMastery(known, today);
-  const doubt = remembered((skillId) => doubtAbout(skillId, mastery));
+  const doubt = remember((skillId) => doubtAbout(skillId, mastery));
   const timesAsked = (id) => results.filter((result) => result.skillId === id).length;
 
   const [skillId] = mainSkills(skills)

@@ -1,4 +1,4 @@
-import { remembered } from '../../course/remembered.js';
+import { remember } from '../remember.js';
 import { averageOver } from '../abilityModel.js';
 import { scoreForAbility } from '../scoreEstimate.js';
 
@@ -8,7 +8,7 @@ export const GAP = 1.2;
 const SMALL_LIFT = 0.02;
 const QUESTIONS_PER_TEST = 44;
 
-const scoreAt = remembered(scoreForAbility);
+const scoreAt = remember(scoreForAbility);
 const isGap = (ability, { overall }) => ability < overall.mean - GAP;
 
 export function chanceOfGap(skillId, mastery) {
@@ -27,6 +27,6 @@ function likelyPoints(skill, mastery) {
 /** The test's skills, with the most likely points for each lesson's worth of study first. */
 export function rankSkills({ skills, lessons }, mastery) {
   const lessonCount = (skill) => lessons.filter(({ skillId }) => skillId === skill.id).length;
-  const worth = remembered((skill) => likelyPoints(skill, mastery) / lessonCount(skill));
+  const worth = remember((skill) => likelyPoints(skill, mastery) / lessonCount(skill));
   return skills.filter(({ perTest }) => perTest > 0).sort((a, b) => worth(b) - worth(a));
 }

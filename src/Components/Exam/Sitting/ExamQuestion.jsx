@@ -7,11 +7,11 @@ import { useQuestionTimer } from '@/hooks/useActiveTest';
 import { useQuestion, useTestsInEnglish } from '@/hooks/useCourse';
 import { useReaderFocus } from '@/hooks/useReaderFocus';
 import { useServices } from '@/hooks/useServices';
+import { useWarmQuestion } from '@/hooks/useWarmQuestion';
 import { useTranslation } from '@/i18n';
 import { BAR_TEXT_SCALE, colors, lips, radii, space } from '@/theme';
 
 import { MissingQuestion } from '../MissingQuestion';
-import { useWarmQuestion } from './useWarmQuestion';
 
 function CrossOutSwitch({ isOn, onPress }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
-/** Memoizes a function of one string, keeping the `limit` most recently used results. */
-export function remember(compute, limit) {
+/** Memoizes a function of one key, keeping the `limit` most recently used results. */
+export function remember(compute, limit = Infinity) {
   const results = new Map();
   return (key) => {
     const result = results.has(key) ? results.get(key) : compute(key);

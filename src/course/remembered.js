@@ -1,8 +1,0 @@
-/** `compute`, run once for each key. */
-export function remembered(compute) {
-  const results = new Map();
-  return (key) => {
-    if (!results.has(key)) results.set(key, compute(key));
-    return results.get(key);
-  };
-}
