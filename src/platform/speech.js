@@ -8,6 +8,8 @@ export const speech = {
       language: voice.language,
       // Android misreads a tag that has a region. On iOS the tag gives the student's own choice.
       voice: Platform.select({ android: voice.identifier }),
+      // The app's own audio session is muted by an iPhone's silent switch.
+      useApplicationAudioSession: false,
       onDone: onEnd,
       onStopped: onEnd,
       onError: onEnd,

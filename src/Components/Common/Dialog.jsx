@@ -1,41 +1,42 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OUTLINE, colors, lips, radii, space } from '@/theme';
 
 import { AppText } from './AppText';
-import { WritingRoot } from './Direction';
 import { IconTile } from './IconTile';
+import { Overlay } from './Overlay';
 
 /** The one dialog. It is open while mounted; children are its fields and buttons. */
 export function Dialog({ icon, tone = 'accent', title, message, onClose, children }) {
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <WritingRoot>
-        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centered}>
-            <View collapsable={false} onAccessibilityEscape={onClose} style={styles.dialog}>
-              <View style={styles.heading}>
-                {icon && <IconTile round icon={icon} tone={tone} size={64} />}
-                <AppText role="heading" variant="section" centered>
-                  {title}
-                </AppText>
-                {message ? (
-                  <AppText color={colors.softInk} centered>
-                    {message}
-                  </AppText>
-                ) : null}
-              </View>
-              {children}
-            </View>
-          </ScrollView>
-        </KeyboardAvoidingView>
-      </WritingRoot>
-    </Modal>
+    <Overlay label={title} onClose={onClose}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={{ marginTop: top, marginBottom: bottom }}
+        contentContainerStyle={styles.centered}
+      >
+        <View collapsable={false} onAccessibilityEscape={onClose} style={styles.dialog}>
+          <View style={styles.heading}>
+            {icon && <IconTile round icon={icon} tone={tone} size={64} />}
+            <AppText role="heading" variant="section" centered>
+              {title}
+            </AppText>
+            {message ? (
+              <AppText color={colors.softInk} centered>
+                {message}
+              </AppText>
+            ) : null}
+          </View>
+          {children}
+        </View>
+      </ScrollView>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
   centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg },
   dialog: {
     width: '100%',

@@ -1,12 +1,12 @@
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/i18n';
 import { colors, column, radii, space } from '@/theme';
 
-import { WritingRoot } from './Direction';
 import { Header } from './Header';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { ScreenBody } from './Screen';
 
 /**
@@ -18,33 +18,28 @@ export function Sheet({ title, tall, scrollRef, onClose, children }) {
   const { top } = useSafeAreaInsets();
 
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <WritingRoot>
-        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            style={[!tall && styles.grown, { minHeight: top + space.section }]}
-          />
-          <View
-            collapsable={false}
-            onAccessibilityEscape={onClose}
-            style={[styles.sheet, tall && styles.grown]}
-          >
-            <Header title={title}>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-            </Header>
-            <ScreenBody ref={scrollRef}>{children}</ScreenBody>
-          </View>
-        </KeyboardAvoidingView>
-      </WritingRoot>
-    </Modal>
+    <Overlay label={title} onClose={onClose}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={[!tall && styles.grown, { minHeight: top + space.section }]}
+      />
+      <View
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, tall && styles.grown]}
+      >
+        <Header title={title}>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </Header>
+        <ScreenBody ref={scrollRef}>{children}</ScreenBody>
+      </View>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
   grown: { flexGrow: 1 },
   sheet: {
     ...column,
