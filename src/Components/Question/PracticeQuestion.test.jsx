@@ -3,6 +3,9 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { loadTypesetter } from '@/Components/Math';
+import { showLanguage, useTranslation } from '@/i18n';
+import { loadStrings } from '@/i18n/loadStrings';
+import { gradeResponse } from '@/rules/questionTypes';
 
 import { sampleQuestions } from '../../../test/support/sampleQuestions';
 import { PracticeQuestion } from './PracticeQuestion';
@@ -183,4 +186,19 @@ test('a question that comes straight back starts blank', async () => {
   await tap('continue');
 
   expect(screen.getByTestId('option:b')).not.toBeChecked();
+});
+
+describe('in German, where a comma marks decimals', () => {
+  const show = async (tag) => showLanguage(tag, await loadStrings(tag));
+  beforeAll(() => show('de'));
+  afterAll(() => show('en'));
+
+  test.each(['−.75', '−3/4'])('%s can be entered with the keys on screen', async (entry) => {
+    render(<Host question={sampleQuestions.gridIn} />);
+    await tapKeys(entry);
+    await act(async () =>
+      fireEvent.press(screen.getByLabelText(useTranslation.getState().t('question.check'))),
+    );
+    expect(gradeResponse(sampleQuestions.gridIn, onCheck.mock.lastCall[0]).verdict).toBe('correct');
+  });
 });

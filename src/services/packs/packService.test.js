@@ -1,7 +1,6 @@
-import { createHash } from 'node:crypto';
-
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
+import { asPack, smallPack } from '../../../test/support/smallPack';
 import { createTestPhone } from '../../../test/support/testPhone';
 
 let phone;
@@ -13,8 +12,7 @@ const failsWith = (code) => expect(download()).rejects.toMatchObject({ code });
 
 function publish(changedEntries = { 'note.txt': strToU8('new') }) {
   const bytes = zipSync({ ...unzipSync(host.pack.bytes), ...changedEntries }, { level: 0 });
-  const sha256 = createHash('sha256').update(bytes).digest('hex');
-  host.pack = { version: 'next', file: 'en-next.zip', sizeBytes: bytes.length, sha256, bytes };
+  host.pack = { ...asPack(bytes), version: 'next' };
 }
 
 async function loseConnectionPartWay() {
@@ -99,6 +97,20 @@ test('a pack damaged on the disk falls back to the shipped lessons and downloads
   expect(state().complete).toBe(true);
 });
 
+test('a test started as an update lands is drawn from the new course', async () => {
+  await download();
+  host.pack = smallPack(['slope', 'exponent-rules']);
+  let started;
+  phone.sqlite.failWhen = (sql) => {
+    const isSwapping = sql === 'DELETE FROM contentPacks WHERE language = ?';
+    if (isSwapping) started = phone.services.tests.start({ kind: 'miniTest' });
+  };
+  await download();
+  await started;
+  const { questionIds } = phone.services.tests.store.getState().session;
+  expect(questionIds.filter(state().course.question)).toHaveLength(10);
+});
+
 test('removing the pack frees its file and keeps the shipped lessons', async () => {
   await download();
   await phone.services.packs.remove('en');
@@ -108,6 +120,16 @@ test('removing the pack frees its file and keeps the shipped lessons', async () 
 });
 
 const newerFormat = { 'course.zip': zipSync({ 'manifest.json': strToU8('{"format":99}') }) };
+const bomb = zipSync({ 'manifest.json': new Uint8Array(20_000_000) });
+
+/** The same, with a directory that claims it inflates to ten bytes. */
+function disguisedBomb() {
+  const bytes = Buffer.from(bomb);
+  const sizeField = bytes.lastIndexOf('PK\x01\x02') + 24;
+  bytes.writeUInt32LE(10, sizeField);
+  return new Uint8Array(bytes);
+}
+
 const activeTest = `INSERT INTO testSessions (id, kind, questionIds, startedAt, durationSec, status)
   VALUES ('t', 'miniTest', '[]', '2027-01-04T15:00:00Z', 720, 'active')`;
 
@@ -118,6 +140,19 @@ test.each([
   ['an address that is not https', 'server', () => (host.pack.url = 'http://api.test/en.zip')],
   ['a size past the limit', 'tooLarge', () => (host.pack.sizeBytes = 1e9)],
   ['a newer format', 'newerFormat', () => publish(newerFormat)],
+  [
+    'a body that ends early',
+    'damaged',
+    () => (host.fileResponse = { body: host.pack.bytes.slice(0, 9000) }),
+  ],
+  [
+    'a pack published in part',
+    'damaged',
+    () => (host.pack = asPack(host.pack.bytes.slice(0, 9000))),
+  ],
+  ['a compression bomb', 'tooLarge', () => (host.pack = asPack(bomb))],
+  ['a bomb inside a section', 'tooLarge', () => publish({ 'course.zip': bomb })],
+  ['a bomb that hides its size', 'damaged', () => publish({ 'course.zip': disguisedBomb() })],
   ['low storage', 'lowStorage', () => (phone.platform.files.freeBytes = async () => 1000)],
   ['an active test', 'testActive', () => phone.rows(activeTest)],
 ])('an update that meets %s fails as %s and keeps the old pack', async (_case, code, arrange) => {
