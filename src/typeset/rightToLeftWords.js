@@ -1,7 +1,9 @@
-import { LEFT_TO_RIGHT_RUN, RIGHT_TO_LEFT_MARK } from '../i18n/bidi.js';
+import { LEFT_TO_RIGHT_RUN, RIGHT_TO_LEFT_MARK, directionOfText } from '../i18n/bidi.js';
 import { splitWords } from './splitProse.js';
 
-const marked = (text) => (text.trim() ? RIGHT_TO_LEFT_MARK + text : text);
+// Punctuation in a box of its own has no letter to take its direction from.
+const marked = (text) =>
+  text.trim() && directionOfText(text) === 'ltr' ? RIGHT_TO_LEFT_MARK + text : text;
 
 /**
  * `splitWords` for a right-to-left paragraph. Latin words, numbers and formulas that stand together

@@ -16,7 +16,7 @@ export function Header({ title, onBack, children }) {
         <AppText
           role="heading"
           variant="header"
-          numberOfLines={2}
+          numberOfLines={3}
           maxFontSizeMultiplier={BAR_TEXT_SCALE}
           style={styles.title}
         >

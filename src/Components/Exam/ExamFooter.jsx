@@ -38,7 +38,7 @@ export function Stepper({ isFirst, nextTitle, onPrevious, onNext, children }) {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: OUTLINE, borderColor: colors.tan, backgroundColor: colors.white },
-  row: { flexDirection: 'row', gap: space.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   previous: { width: 56 },
-  next: { flex: 1 },
+  next: { flexGrow: 1 },
 });

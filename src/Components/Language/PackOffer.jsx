@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { AppText, Card, Notice } from '@/Components/Common';
 import { DownloadButtons } from '@/Components/Download/DownloadButtons';
 import { DownloadStatus } from '@/Components/Download/DownloadStatus';
@@ -11,8 +13,10 @@ export function PackOffer({ onDone }) {
   const { t, language } = useTranslation();
   const courseLanguage = usePackState((state) => state.course.language);
   const isHeldByTest = usePackState((state) => state.isHeldByTest);
+  // The offer must outlast its own download, to report that it is done.
+  const [wasInstalled] = useState(courseLanguage === language);
 
-  if (courseLanguage === language) return null;
+  if (wasInstalled) return null;
   if (isHeldByTest) return <Notice tone="cream" text={t('language.pack.afterTest')} />;
   return <Offer onDone={onDone} />;
 }

@@ -64,7 +64,8 @@ export function TabBar({ state, navigation, insets }) {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: OUTLINE, borderColor: colors.tan, backgroundColor: colors.white },
   tabs: { ...column, flexDirection: 'row', paddingVertical: 6 },
-  tab: { flex: 1 },
+  // A long name takes room from the short ones.
+  tab: { flexGrow: 1, flexShrink: 1, minWidth: 52 },
   iconPill: { paddingHorizontal: 14, paddingVertical: space.xs, borderRadius: radii.pill },
   dot: {
     position: 'absolute',
