@@ -68,7 +68,7 @@ export function CalculatorBar({ isDocked }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: space.xs, padding: space.xs },
-  tabs: { flex: 1, gap: space.xs, marginEnd: space.xs },
+  tabs: { flex: 1, flexWrap: 'nowrap', gap: space.xs, marginEnd: space.xs },
   switch: { alignItems: 'stretch', overflow: 'hidden' },
   angle: { flexGrow: 1, paddingHorizontal: space.sm },
   chosen: { backgroundColor: colors.blue },

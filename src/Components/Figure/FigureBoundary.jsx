@@ -18,7 +18,7 @@ function FigureInWords({ description }) {
   );
 }
 
-/** Shows a figure's description in its place if drawing it throws. */
+/** If drawing throws, shows the figure's description in its place, or a `fallback` if given one. */
 export class FigureBoundary extends Component {
   state = { figure: this.props.figure, hasFailed: false };
 
@@ -30,9 +30,17 @@ export class FigureBoundary extends Component {
     return { hasFailed: true };
   }
 
+  componentDidCatch() {
+    this.props.onFail?.();
+  }
+
   render() {
-    const { figure, children } = this.props;
-    return this.state.hasFailed ? <FigureInWords description={figure.description} /> : children;
+    const {
+      figure,
+      children,
+      fallback = <FigureInWords description={figure.description} />,
+    } = this.props;
+    return this.state.hasFailed ? fallback : children;
   }
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Key } from '@/Components/Common';
 import { useTranslation } from '@/i18n';
-import { OUTLINE, colors, gradients, radii, space } from '@/theme';
+import { OUTLINE, colors, gradients, mostTextScale, radii, space } from '@/theme';
 
 export const STOP_WIDTH = 72;
 const DISC = 56;
@@ -44,7 +44,9 @@ export function LessonStop({ stop, atEnd, onPress }) {
         )}
       </View>
       <View style={styles.words}>
-        <AppText variant="label">{words.title}</AppText>
+        <AppText variant="label" maxFontSizeMultiplier={mostTextScale.title}>
+          {words.title}
+        </AppText>
         <View style={styles.status}>
           {!stop.onDevice && <Icon name="cloud-download-outline" size={16} color={colors.blue} />}
           <AppText variant="captionBold" color={ink}>

@@ -13,6 +13,7 @@ export function DeleteAccount({ profile }) {
   return (
     <>
       <Button
+        compact
         tone="wrong"
         icon="trash-outline"
         title={t('profile.delete.open')}

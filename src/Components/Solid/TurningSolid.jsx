@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '@/Components/Common';
 import { Drawing } from '@/Components/Figure/Drawing';
+import { FigureBoundary } from '@/Components/Figure/FigureBoundary';
 import { fitSolids, turnedDrawing } from '@/figures/solid/layout';
 import { useShortScreen } from '@/hooks/useRoom';
 import { useTranslation } from '@/i18n';
@@ -38,13 +39,16 @@ export function TurningSolid({ figure, width, measure }) {
         <View collapsable={false}>
           {hasSlot && SolidCanvas && (
             <View aria-hidden style={[styles.canvas, { width, height: drawing.height }]}>
-              <SolidCanvas
-                figure={figure}
-                drawing={drawing}
-                view={view}
-                scale={fitted.scale}
-                onFrame={() => setIsLit(true)}
-              />
+              {/* If GL fails, the flat drawing carries on. */}
+              <FigureBoundary figure={figure} fallback={null} onFail={() => setIsLit(false)}>
+                <SolidCanvas
+                  figure={figure}
+                  drawing={drawing}
+                  view={view}
+                  scale={fitted.scale}
+                  onFrame={() => setIsLit(true)}
+                />
+              </FigureBoundary>
             </View>
           )}
           <Drawing

@@ -59,8 +59,8 @@ function DayGoal({ done, goal }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: 10 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { flex: 1, paddingStart: 6 },
-  plan: { maxWidth: '60%' },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  title: { flexGrow: 1, paddingStart: 6 },
+  plan: { flexShrink: 1 },
   pace: { minHeight: 36, justifyContent: 'center', paddingHorizontal: 6 },
 });

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { LeftToRight } from '@/Components/Common';
 import { useTranslation } from '@/i18n';
-import { OUTLINE, colors, space } from '@/theme';
+import { OUTLINE, colors, column, space } from '@/theme';
 
 import { CHIP_SIZE, QuestionChips } from './QuestionChips';
 
@@ -29,6 +29,7 @@ export function NavigatorStrip({ session, onPress }) {
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={column}
         contentContainerStyle={styles.chips}
       >
         <QuestionChips session={session} onPress={onPress} />
