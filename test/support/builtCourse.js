@@ -5,6 +5,8 @@ import { openPack } from '../../src/course/index.js';
 
 const readBuilt = (name) => readFileSync(path.resolve('content/build/packs', name));
 
+export const builtLanguages = () => Object.keys(JSON.parse(readBuilt('index.json')));
+
 /** A pack from `npm run course:build`: `{ version, sizeBytes, sha256, file, bytes }`. */
 export function builtPack(language = 'en') {
   const entry = JSON.parse(readBuilt('index.json'))[language];
