@@ -53,6 +53,14 @@ export async function listClearedTemplates(sql) {
   return JSON.parse(json);
 }
 
+/** The template id of each open mistake. */
+export async function listOpenMistakeTemplates(sql) {
+  const { json } = await sql.first(
+    `SELECT json_group_array(${TEMPLATE_ID}) AS json FROM mistakes WHERE status = 'open'`,
+  );
+  return JSON.parse(json);
+}
+
 export const readDayFacts = (sql, date) =>
   sql.first(
     `SELECT

@@ -23,28 +23,30 @@ export function chanceRight(ability, question, guess = chanceOfGuessing(question
   return guess + (1 - guess) * knows;
 }
 
-/** Each sort of answer that the model can tell apart, with its log chance at every ability. */
-const ANSWER_KINDS = [1, 2, 3].flatMap((difficulty) =>
-  ['gridIn', 'choice'].flatMap((type) =>
-    [true, false].map((correct) => ({
-      matches: (answer) =>
-        answer.difficulty === difficulty &&
-        Boolean(answer.correct) === correct &&
-        chanceOfGuessing(answer) === chanceOfGuessing({ type }),
-      logChances: ABILITIES.map((ability) => {
-        const chance = chanceRight(ability, { difficulty, type });
-        return Math.log(correct ? chance : 1 - chance);
-      }),
-    })),
-  ),
-);
+const kindOf = ({ difficulty, type, correct }) =>
+  4 * difficulty + (type === 'gridIn' ? 2 : 0) + (correct ? 1 : 0);
 
-/** Merges answers of a kind, so a long history costs little more to fit. */
+const logChancesByKind = new Map();
+
+/** The log chance of this answer at every ability, worked out once for each kind of answer. */
+function logChancesOf(answer) {
+  if (!logChancesByKind.has(kindOf(answer))) {
+    const chances = ABILITIES.map((ability) => chanceRight(ability, answer));
+    const logs = chances.map((chance) => Math.log(answer.correct ? chance : 1 - chance));
+    logChancesByKind.set(kindOf(answer), logs);
+  }
+  return logChancesByKind.get(kindOf(answer));
+}
+
+/** Merges answers that the model cannot tell apart, so a long history costs no more to fit. */
 function tally(answers) {
-  return ANSWER_KINDS.map(({ matches, logChances }) => ({
-    logChances,
-    weight: sumOf(answers.filter(matches), ({ weight = 1 }) => weight),
-  })).filter(({ weight }) => weight > 0);
+  const kinds = new Map();
+  for (const answer of answers) {
+    const kind = kindOf(answer);
+    if (!kinds.has(kind)) kinds.set(kind, { logChances: logChancesOf(answer), weight: 0 });
+    kinds.get(kind).weight += answer.weight ?? 1;
+  }
+  return [...kinds.values()];
 }
 
 /**

@@ -27,7 +27,6 @@ export async function createServices(platform) {
   const studyClock = createStudyClock(shared);
   account.onProgressReplaced(studyClock.forgetUnsaved);
 
-  const practice = createPracticeService(shared);
   const extras = createExtrasService(shared);
   const tests = createTestService(shared);
   await tests.reload();
@@ -50,9 +49,9 @@ export async function createServices(platform) {
     language,
     profile: createProfileService(shared),
     lessons: createLessonService(shared),
-    practice,
+    practice: createPracticeService(shared),
     extras,
-    advice: createAdviceService({ ...shared, practice, extras }),
+    advice: createAdviceService({ ...shared, extras }),
     progress: createProgressService(shared),
     studyClock,
     tests,

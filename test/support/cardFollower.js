@@ -2,7 +2,7 @@ import { templateIdOf } from '../../src/course/format.js';
 import { nextCheckQuestion } from '../../src/rules/advice/levelCheck.js';
 import { resultOf } from '../../src/rules/advice/mastery.js';
 import { nextMixedQuestion } from '../../src/rules/advice/mixedPractice.js';
-import { reviewsOn } from '../../src/rules/advice/reviews.js';
+import { REVIEWS_PER_ROUND, reviewsOn } from '../../src/rules/advice/reviews.js';
 import { planToday } from '../../src/rules/advice/today.js';
 import { shiftDate } from '../../src/rules/calendar.js';
 import { DRILL_LENGTH, nextDrillQuestion } from '../../src/rules/drill.js';
@@ -24,7 +24,7 @@ export const newStudentFacts = (today = '2027-01-04') => ({
   answers: [],
   history: [],
   reviews: { dueTemplateIds: [], passedToday: 0 },
-  openMistakes: 0,
+  mistakesInRound: 0,
   minutesToday: 0,
   minutesPerDay: null,
   testDate: null,
@@ -92,7 +92,7 @@ export function followTheCard({ isRight, answerCount, random }) {
     mixed: () => play((results) => nextMixedQuestion({ ...bank, ...facts, results }, random)),
     review() {
       const variantOf = (id) => pickOne(templatesById.get(id).questionIds, random);
-      playList(facts.reviews.dueTemplateIds.map(variantOf));
+      playList(facts.reviews.dueTemplateIds.slice(0, REVIEWS_PER_ROUND).map(variantOf));
     },
     mistakes() {
       for (const questionId of [...openIds].slice(0, CLEARED_PER_ROUND)) {
@@ -109,7 +109,7 @@ export function followTheCard({ isRight, answerCount, random }) {
       if (answersLeft > 0) ways[task.kind](task);
     }
     facts.today = shiftDate(facts.today, 1);
-    facts.openMistakes = openIds.size;
+    facts.mistakesInRound = Math.min(openIds.size, CLEARED_PER_ROUND);
     facts.reviews = reviewsOn(facts.today, [...cleared.values()]);
   }
   return facts;

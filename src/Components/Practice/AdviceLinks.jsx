@@ -5,7 +5,7 @@ import { useStored } from '@/hooks/useStored';
 /** One of the Today card's tasks, for the days when the card does not list it. */
 export function TaskLink(task) {
   const { icon, title, reason, open } = useTasks()(task);
-  return <LinkCard icon={icon} title={title} detail={reason} onPress={open} />;
+  return <LinkCard tone="plain" icon={icon} title={title} detail={reason} onPress={open} />;
 }
 
 export function ReviewLink() {

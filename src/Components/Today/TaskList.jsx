@@ -5,9 +5,9 @@ import { colors, radii, space } from '@/theme';
 
 import { TaskKey } from './TaskKey';
 
-const NARROW_SCREEN = 360;
+const NARROW_SCREEN = 385;
 // Room for three tasks is kept from the first paint, so that nothing moves when they arrive.
-const HEIGHTS = { narrow: 296, usual: 272 };
+const HEIGHTS = { narrow: 296, usual: 260 };
 
 /** `tasks` is undefined while they are being worked out. */
 export function TaskList({ tasks, isFirstVisit }) {

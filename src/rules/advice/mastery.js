@@ -22,8 +22,12 @@ export function resultOf({ id, skillId, type, difficulty }, correct) {
 }
 
 function groupBy(answers, keyOf) {
-  const groups = new Map(answers.map((answer) => [keyOf(answer), []]));
-  for (const answer of answers) groups.get(keyOf(answer)).push(answer);
+  const groups = new Map();
+  for (const answer of answers) {
+    const key = keyOf(answer);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(answer);
+  }
   return groups;
 }
 
@@ -54,29 +58,33 @@ function standingFrom(answers, prior) {
  */
 export function assessMastery(answers, today) {
   const ageOf = remember((date) => Math.max(0, dayNumber(today) - dayNumber(date)));
-  const weigh = (group = [], scope = 'skill') =>
-    group.map(({ type, difficulty, correct, skipped, date }, newer) => {
+  const weigh = (group, scope) =>
+    (group ?? []).map(({ type, difficulty, correct, skipped, date }, newer) => {
       const halvings = ageOf(date) / HALF_LIFE_DAYS + newer / HALF_LIFE_ANSWERS[scope];
       return { type, difficulty, correct, skipped, weight: 0.5 ** halvings };
     });
 
   const bySkill = groupBy(answers, ({ skillId }) => skillId);
-  const byLesson = groupBy(answers, ({ questionId }) => lessonIdOf(questionId));
-  const overall = standingFrom([...bySkill.values()].flatMap((group) => capped(weigh(group))));
+  const weighedIn = remember((skillId) => weigh(bySkill.get(skillId), 'skill'));
+  const lessonsIn = remember((skillId) =>
+    groupBy(bySkill.get(skillId) ?? [], ({ questionId }) => lessonIdOf(questionId)),
+  );
+  const skillIdsMet = [...bySkill.keys()];
+  const overall = fitAbility(skillIdsMet.flatMap((skillId) => capped(weighedIn(skillId))));
 
   const ofSkill = remember((skillId) =>
-    standingFrom(weigh(bySkill.get(skillId)), { mean: overall.mean, sd: SPREAD.skill }),
+    standingFrom(weighedIn(skillId), { mean: overall.mean, sd: SPREAD.skill }),
   );
   const ofLesson = remember(({ id, skillId }) => {
     const prior = { mean: ofSkill(skillId).mean, sd: SPREAD.lesson };
-    return standingFrom(weigh(byLesson.get(id), 'lesson'), prior);
+    return standingFrom(weigh(lessonsIn(skillId).get(id), 'lesson'), prior);
   });
 
   return {
     overall,
     ofSkill,
     ofLesson,
-    skillIdsMet: [...bySkill.keys()],
+    skillIdsMet,
     isLevelKnown: bySkill.size >= SKILLS_THAT_SHOW_A_LEVEL,
   };
 }

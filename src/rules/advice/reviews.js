@@ -26,7 +26,6 @@ export function reviewsOn(today, cleared) {
   return {
     dueTemplateIds: due
       .sort((a, b) => Date.parse(a.dueOn) - Date.parse(b.dueOn))
-      .slice(0, REVIEWS_PER_ROUND)
       .map(({ templateId }) => templateId),
     passedToday: schedules.filter(({ passedOn }) => passedOn === today).length,
   };

@@ -1,6 +1,6 @@
 import { localDate, shiftDate } from '../calendar.js';
 import { DRILL_LENGTH } from '../drill.js';
-import { CLEARED_PER_ROUND, RIGHT_ANSWERS_TO_CLEAR } from '../mistakes.js';
+import { RIGHT_ANSWERS_TO_CLEAR } from '../mistakes.js';
 import { doneLessonIdsIn } from '../units.js';
 import { createLessonChooser } from './lessonChooser.js';
 import { MOST_CHECK_QUESTIONS } from './levelCheck.js';
@@ -59,8 +59,8 @@ function review({ reviews: { dueTemplateIds, passedToday } }) {
   return isDue && { kind: 'review', count, questions: count };
 }
 
-function mistakes({ openMistakes: count, practisedMistakesToday }) {
-  const questions = Math.min(count, CLEARED_PER_ROUND) * RIGHT_ANSWERS_TO_CLEAR;
+function mistakes({ mistakesInRound: count, practisedMistakesToday }) {
+  const questions = count * RIGHT_ANSWERS_TO_CLEAR;
   const isDue = count >= MISTAKES_WORTH_A_ROUND && !practisedMistakesToday;
   return isDue && { kind: 'mistakes', count, questions };
 }

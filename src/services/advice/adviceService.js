@@ -1,15 +1,18 @@
-import { listEvidence, readDayFacts, saveStudyPlan } from '@/db/advice';
+import { listEvidence, listOpenMistakeTemplates, readDayFacts, saveStudyPlan } from '@/db/advice';
 import { listLessonProgress } from '@/db/lessons';
 import { findProfile } from '@/db/profile';
 import { assessMastery } from '@/rules/advice/mastery';
 import { firstLessons, planToday } from '@/rules/advice/today';
 import { localDate } from '@/rules/calendar';
+import { CLEARED_PER_ROUND } from '@/rules/mistakes';
 import { wholeMinutes } from '@/rules/studyTime';
+
+import { firstInPack } from './firstInPack';
 
 const dateOf = (instant) => (instant ? localDate(new Date(instant)) : null);
 
 /** What to study next. Nothing here changes what is open, what pays XP or what is a mistake. */
-export function createAdviceService({ db, platform, packs, backup, practice, extras }) {
+export function createAdviceService({ db, platform, packs, backup, extras }) {
   const today = () => localDate(platform.now());
   const mastery = async () => assessMastery(await db.read(listEvidence), today());
 
@@ -22,13 +25,14 @@ export function createAdviceService({ db, platform, packs, backup, practice, ext
     }));
 
   async function readFacts() {
-    const [study, profile, day, reviews, mistakes] = await Promise.all([
+    const [study, profile, day, reviews, missedIds] = await Promise.all([
       readStudy(),
       db.read(findProfile),
       db.read((sql) => readDayFacts(sql, today())),
       extras.reviews(),
-      practice.openMistakes(),
+      db.read(listOpenMistakeTemplates),
     ]);
+    const round = { count: CLEARED_PER_ROUND, variants: 1 };
     return {
       ...study,
       ...profile,
@@ -37,7 +41,7 @@ export function createAdviceService({ db, platform, packs, backup, practice, ext
       lastModuleOn: dateOf(day.lastModuleAt),
       drilledToday: dateOf(day.lastDrillAt) === study.today,
       minutesToday: wholeMinutes(day.seconds),
-      openMistakes: mistakes.length,
+      mistakesInRound: firstInPack(packs.course(), missedIds, round).length,
       practisedMistakesToday: Boolean(day.practisedMistakes),
     };
   }

@@ -157,6 +157,14 @@ test('mistakes are listed until some have been practised that day', async () => 
   expect(await kinds()).toContain('mistakes');
 });
 
+test('mistakes and reviews whose template has left the pack stay off the card', async () => {
+  await phone.rows(`INSERT INTO mistakes VALUES
+    ('slope/gone#1', '', 0, 'open', 0, NULL), ('slope/gone#2', '', 0, 'open', 0, NULL),
+    ('gone/any#1', '', 0, 'open', 0, NULL),
+    ('slope/old#1', '', 2, 'cleared', 2, '2026-12-01T12:00:00.000Z')`);
+  expect(await kinds()).toEqual(['lesson', 'levelCheck', 'lesson']);
+});
+
 test('a database from before study plans keeps its profile', async () => {
   const sqlite = await openSqlite();
   await sqlite.execAsync(`${migrations[0]}; PRAGMA user_version = 1;

@@ -1,3 +1,4 @@
+import { lessonIdOf } from '@/course';
 import {
   insertSkip,
   listClearedTemplates,
@@ -7,9 +8,11 @@ import {
 } from '@/db/advice';
 import { MOST_CHECK_QUESTIONS, nextCheckQuestion } from '@/rules/advice/levelCheck';
 import { MIXED_LENGTH, nextMixedQuestion } from '@/rules/advice/mixedPractice';
-import { reviewsOn } from '@/rules/advice/reviews';
+import { REVIEWS_PER_ROUND, reviewsOn } from '@/rules/advice/reviews';
 import { localDate } from '@/rules/calendar';
 import { pickOne } from '@/rules/random';
+
+import { firstInPack } from './firstInPack';
 
 /**
  * The questions that advice adds, all of which count as drill attempts. Each `start…` gives a set,
@@ -33,7 +36,8 @@ export function createExtrasService({ db, platform, packs, ledger }) {
 
   /** The variant met longest ago, or null. It is never an open mistake, whose count it could reset. */
   async function freshVariant(templateId, exceptId) {
-    const template = bank().templates.find(({ id }) => id === templateId);
+    const templates = packs.course().templatesOf(lessonIdOf(templateId));
+    const template = templates.find(({ id }) => id === templateId);
     const otherIds = template?.questionIds.filter((id) => id !== exceptId) ?? [];
     const spare = await db.read((sql) => listSpareVariants(sql, otherIds));
     const oldest = spare.filter(({ lastMet }) => lastMet === spare[0].lastMet);
@@ -41,11 +45,9 @@ export function createExtrasService({ db, platform, packs, ledger }) {
   }
 
   async function reviews() {
-    const cleared = await db.read(listClearedTemplates);
-    const varied = bank().templates.filter(({ questionIds }) => questionIds.length > 1);
-    const variedIds = new Set(varied.map(({ id }) => id));
-    const askable = cleared.filter(({ templateId }) => variedIds.has(templateId));
-    return reviewsOn(today(), askable);
+    const { dueTemplateIds, passedToday } = reviewsOn(today(), await db.read(listClearedTemplates));
+    const round = { count: REVIEWS_PER_ROUND, variants: 2 };
+    return { dueTemplateIds: firstInPack(packs.course(), dueTemplateIds, round), passedToday };
   }
 
   function skip(tx, { id, question: { id: questionId, skillId, type, difficulty } }) {
