@@ -1,5 +1,3 @@
-import { expect } from '@playwright/test';
-
 import { readLocale } from '../../dev/interface/readLocale.js';
 import { LEFT_TO_RIGHT_RUN, directionOfText } from '../../src/i18n/bidi.js';
 import { createTranslator } from '../../src/i18n/translator.js';
@@ -11,16 +9,18 @@ export const wordsIn = (tag) =>
 export const openLanguages = (page) =>
   page.getByTestId('globe').and(page.getByRole('button')).click();
 
+const sheetClosed = (page) => page.getByTestId('language-search').waitFor({ state: 'hidden' });
+
 /** Leaves the sheet open if it has something to say about the language's pack. */
 export async function pickLanguage(page, tag) {
   await openLanguages(page);
   await page.getByTestId(`language:${tag}`).click();
-  await expect(page.locator(`#root [lang="${tag}"]`).first()).toBeAttached();
+  await page.locator(`#root [lang="${tag}"]`).first().waitFor();
 }
 
 export async function closeSheet(page) {
   await page.keyboard.press('Escape');
-  await expect(page.getByTestId('language-search')).toBeHidden();
+  await sheetClosed(page);
 }
 
 export async function switchLanguage(page, tag) {
