@@ -32,7 +32,7 @@ export async function switchLanguage(page, tag) {
 export async function installLanguage(student, tag) {
   await pickLanguage(student.page, tag);
   await student.tap(wordsIn(tag)('download.now'));
-  await expect(student.page.getByTestId('language-search')).toBeHidden();
+  await sheetClosed(student.page);
 }
 
 /** Some prose's longest stretch of words. Formulas are drawn, so a page's text lacks them. */
