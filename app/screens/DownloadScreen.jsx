@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import {
   Card,
   EmptyState,
@@ -28,10 +30,12 @@ export function DownloadScreen({ navigation }) {
 function FirstDownload({ onDone }) {
   const { t, language } = useTranslation();
   const download = usePackDownload(language, onDone);
+  const body = useRef(null);
+  const showFailure = () => download.error && body.current.scrollToEnd({ animated: false });
 
   return (
     <>
-      <ScreenBody>
+      <ScreenBody ref={body} onContentSizeChange={showFailure}>
         <EmptyState
           icon="cloud-download"
           title={t('download.title')}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Dialog, Notice } from '@/Components/Common';
 import { useAction } from '@/hooks/useAction';
 import { useBackupState, usePhoneSummary } from '@/hooks/useBackup';
+import { useLargeText } from '@/hooks/useRoom';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
 import { space } from '@/theme';
@@ -73,13 +74,19 @@ function ChoiceDialog({ backup, isLinked }) {
 // Neither side starts picked, so no stray tap can throw progress away.
 function SideBySide({ summaries, keep }) {
   const { t } = useTranslation();
+  const isStacked = useLargeText();
   const [picked, setPicked] = useState(null);
 
   return (
     <>
-      <View role="radiogroup" aria-label={t('backup.choice.bothTitle')} style={styles.sides}>
+      <View
+        role="radiogroup"
+        aria-label={t('backup.choice.bothTitle')}
+        style={[styles.sides, isStacked && styles.stacked]}
+      >
         {Object.entries(summaries).map(([side, summary]) => (
           <ProgressOption
+            style={!isStacked && styles.half}
             key={side}
             side={side}
             summary={summary}
@@ -102,4 +109,6 @@ function SideBySide({ summaries, keep }) {
 
 const styles = StyleSheet.create({
   sides: { flexDirection: 'row', gap: space.sm },
+  stacked: { flexDirection: 'column' },
+  half: { flex: 1 },
 });

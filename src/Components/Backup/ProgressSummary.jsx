@@ -60,7 +60,6 @@ export function ProgressOption({ side, summary, picked, ...props }) {
       aria-checked={picked}
       label={t('backup.choice.spoken', words)}
       tone={picked ? 'picked' : 'plain'}
-      style={styles.option}
       faceStyle={styles.lines}
       {...props}
     >
@@ -75,7 +74,6 @@ export function ProgressOption({ side, summary, picked, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  option: { flex: 1 },
   lines: {
     alignItems: 'center',
     justifyContent: 'flex-start',

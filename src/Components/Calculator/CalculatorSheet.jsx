@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLargeText } from '@/hooks/useRoom';
 import { useTranslation } from '@/i18n';
 import { useCalculatorStore } from '@/stores/useCalculatorStore';
 import { OUTLINE, colors, column } from '@/theme';
@@ -17,7 +18,7 @@ import { CalculatorBar } from './CalculatorBar';
 import { useCalculatorTabs } from './loadCalculator';
 
 // The least that holds the bar, one result, the entry and the keypad.
-const SHORTEST = 340;
+const SHORTEST = { usual: 340, largeText: 360 };
 const SHARE_OF_SCREEN = 0.58;
 
 const { close, showTab } = useCalculatorStore.getState();
@@ -62,7 +63,8 @@ function OpenSheet() {
   const isExpanded = useCalculatorStore((state) => state.isExpanded);
   const { top, bottom } = useSafeAreaInsets();
   const room = useWindowDimensions().height - top - bottom;
-  const height = Math.max(SHORTEST, Math.round(SHARE_OF_SCREEN * room)) + bottom;
+  const shortest = useLargeText() ? SHORTEST.largeText : SHORTEST.usual;
+  const height = Math.max(shortest, Math.round(SHARE_OF_SCREEN * room)) + bottom;
   useEffect(() => closeOnBackButton(), []);
 
   return (

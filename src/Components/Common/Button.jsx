@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ENGLISH } from '@/i18n/languages';
-import { lips, space, tones } from '@/theme';
+import { lips, mostTextScale, space, tones } from '@/theme';
 
 import { AppText } from './AppText';
 import { useWriting } from './Direction';
@@ -34,6 +34,7 @@ export function Button({ title, icon, tone = 'rust', compact, busy, disabled, ..
         variant={compact ? 'supportBold' : fullVariant}
         color={ink}
         centered
+        maxFontSizeMultiplier={mostTextScale.button}
         style={styles.title}
       >
         {title}

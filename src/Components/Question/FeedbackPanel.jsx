@@ -88,20 +88,22 @@ export function FeedbackPanel({
           onPress={() => setOpen(!isOpen)}
         />
       </View>
-      {isOpen && (
+      {/* A notice opens the explanation, and the key starts it again from the top. */}
+      {(isOpen || notice) && (
         <ScrollView
+          key={Boolean(notice)}
           tabIndex={0}
           persistentScrollbar
           style={styles.scroll}
           contentContainerStyle={styles.body}
         >
+          {notice}
           <Explanation question={question} response={response} />
           {extras}
         </ScrollView>
       )}
       {!calculatorIsOpen && (
         <ScreenFooter>
-          {notice}
           <NextSteps sideAction={sideAction} tone={buttonTone} onPress={onContinue} />
         </ScreenFooter>
       )}

@@ -7,7 +7,7 @@ import { ENTRY } from '@/calculator/fields';
 import { AppText, IconButton, LeftToRight } from '@/Components/Common';
 import { useTranslation } from '@/i18n';
 import { textOf, useCalculatorStore } from '@/stores/useCalculatorStore';
-import { colors, space } from '@/theme';
+import { BAR_TEXT_SCALE, colors, space } from '@/theme';
 import { screenReader } from '@/utils/screenReader';
 
 import { Keypad } from '../Keypad/Keypad';
@@ -36,7 +36,7 @@ function Preview({ refusedText }) {
   return (
     <View style={styles.preview}>
       {result.code === 'empty' ? (
-        <AppText variant="support" color={colors.softInk}>
+        <AppText variant="support" color={colors.softInk} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {t('calculator.scientific.empty')}
         </AppText>
       ) : (
