@@ -31,9 +31,13 @@ async function insertRows(tx, table, rows) {
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
     // An older backup lacks the newer columns, which then take their defaults.
     const columns = Object.keys(SNAPSHOT_TABLES[table].columns).filter((name) => name in rows[0]);
-    const values = columns.map((column) => `value ->> '${column}'`);
+    // Without its column names a row is much less text for SQLite to read.
+    const lists = rows
+      .slice(start, start + ROWS_PER_INSERT)
+      .map((row) => columns.map((column) => row[column]));
+    const values = columns.map((_column, index) => `value ->> ${index}`);
     await tx.run(`INSERT INTO ${table} (${columns}) SELECT ${values} FROM json_each(?)`, [
-      JSON.stringify(rows.slice(start, start + ROWS_PER_INSERT)),
+      JSON.stringify(lists),
     ]);
   }
 }

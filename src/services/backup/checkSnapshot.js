@@ -1,44 +1,55 @@
-import { z } from 'zod';
-
 import { SCHEMA_VERSION, SNAPSHOT_TABLES } from '@/db/snapshotTables';
 
-const jsonText = (accepts) =>
-  z.string().refine((text) => {
-    try {
-      return accepts(JSON.parse(text));
-    } catch {
-      return false;
-    }
-  });
+// Plain checks, because zod would be half a megabyte to ship and load for this file alone.
+const isText = (value) => typeof value === 'string';
+const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?Z$/;
+
+/** The calendar rolls 30 February over into March, so a real date is one that reads back the same. */
+const dateOf = (text) => new Date(text).toJSON()?.slice(0, 10);
+
+function parsed(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
 
 // Ranges, choices and keys are held by the tables' own constraints.
 const KINDS = {
-  text: z.string(),
-  number: z.number(),
-  date: z.iso.date(),
-  instant: z.iso.datetime(),
-  json: jsonText(() => true),
-  list: jsonText(Array.isArray),
+  text: isText,
+  number: Number.isFinite,
+  date: (value) => isText(value) && dateOf(value) === value,
+  instant: (value) => isText(value) && INSTANT.test(value) && value.startsWith(dateOf(value)),
+  json: (value) => isText(value) && parsed(value) !== undefined,
+  list: (value) => isText(value) && Array.isArray(parsed(value)),
 };
 
-const valueOf = (kind) => (kind.endsWith('?') ? KINDS[kind.slice(0, -1)].nullable() : KINDS[kind]);
+function valueCheck(kind) {
+  const accepts = KINDS[kind.replace('?', '')];
+  return kind.endsWith('?') ? (value) => value === null || accepts(value) : accepts;
+}
 
 /** An older app's snapshot may lack the tables and columns that came later. */
-function tablesSchema({ isOlder }) {
-  function objectOf(parts, schemaOf) {
-    const shape = Object.entries(parts).map(([name, part]) => [name, schemaOf(part)]);
-    const schema = z.object(Object.fromEntries(shape));
-    return isOlder ? schema.partial() : schema;
+function tablesCheck({ isOlder }) {
+  function objectCheck(parts, checkOf) {
+    const checks = Object.entries(parts).map(([name, part]) => {
+      const accepts = checkOf(part);
+      return (object) => (name in object ? accepts(object[name]) : isOlder);
+    });
+    return (object) => Object(object) === object && checks.every((check) => check(object));
   }
-  const tables = objectOf(SNAPSHOT_TABLES, ({ columns }) => z.array(objectOf(columns, valueOf)));
-  return tables.refine(({ profile }) => profile?.length === 1);
+
+  return objectCheck(SNAPSHOT_TABLES, ({ columns }) => {
+    const isRow = objectCheck(columns, valueCheck);
+    return (rows) => Array.isArray(rows) && rows.every(isRow);
+  });
 }
 
 /** Gives the snapshot's tables, or null if it is damaged. */
 export function checkedTables(snapshot) {
-  const schema = z.object({
-    schemaVersion: z.int().min(1).max(SCHEMA_VERSION),
-    tables: tablesSchema({ isOlder: snapshot?.schemaVersion < SCHEMA_VERSION }),
-  });
-  return schema.safeParse(snapshot).data?.tables ?? null;
+  const { schemaVersion: version, tables } = snapshot ?? {};
+  if (!Number.isInteger(version) || version < 1 || version > SCHEMA_VERSION) return null;
+  const areWhole = tablesCheck({ isOlder: version < SCHEMA_VERSION });
+  return areWhole(tables) && tables.profile?.length === 1 ? tables : null;
 }

@@ -1,6 +1,8 @@
 import { SCHEMA_VERSION } from '@/db/snapshotTables';
 import { CodedError } from '@/utils/CodedError';
 
+import { checkedTables } from './checkSnapshot';
+
 function summarize({ profile, attempts = [], lessonProgress = [], testSessions = [] }) {
   const [{ username, xp, lastActiveDate }] = profile;
   return {
@@ -17,8 +19,6 @@ export async function fetchBackup(snapshotApi, session, signal) {
   try {
     const { snapshot, ...receipt } = await snapshotApi.download(session, signal);
     if (snapshot?.schemaVersion > SCHEMA_VERSION) throw new CodedError('newerBackup');
-    // Loaded here to keep zod out of start-up.
-    const { checkedTables } = await import('./checkSnapshot');
     const tables = checkedTables(snapshot);
     return { ...receipt, tables, summary: tables && summarize(tables) };
   } catch (error) {
