@@ -1,3 +1,4 @@
+import { fillDisk } from './support/sabotage.js';
 import { titles } from './support/Student.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -47,8 +48,7 @@ test('a failed write is shown, holds the student on the question, and can be ret
   await student.openLesson('signed-numbers');
   await student.readUpToPractice('signed-numbers');
   await student.answer();
-  await student.sql(`CREATE TRIGGER fullDisk BEFORE INSERT ON attempts
-    BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`);
+  await fillDisk(student);
 
   await student.check();
   await expect(student.text(/couldn’t save that/)).toBeVisible();

@@ -12,3 +12,9 @@ export async function sabotage(page, owner, method) {
   );
   return () => mend.evaluate((run) => void run());
 }
+
+/** No answer can be saved until the trigger `fullDisk` is dropped. */
+export async function fillDisk(student) {
+  await student.sql(`CREATE TRIGGER fullDisk BEFORE INSERT ON attempts
+    BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`);
+}

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { FAILED_REQUEST } from '../fixtures.js';
 import { seedHistory } from '../history.js';
-import { sabotage } from '../sabotage.js';
+import { fillDisk, sabotage } from '../sabotage.js';
 import { backUp, signInFrom } from '../signIn.js';
 import { Student } from '../Student.js';
 import { seeOverlay } from './overlay.js';
@@ -107,8 +107,7 @@ export async function troubles(student, see, { app, api, consoleErrors }) {
   await student.tap('Back');
   await student.readUpToPractice('signed-numbers');
   await student.answer();
-  await student.sql(`CREATE TRIGGER fullDisk BEFORE INSERT ON attempts
-    BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`);
+  await fillDisk(student);
   await student.check();
   await expect(student.text(/couldn’t save that/)).toBeVisible();
   await see('failed save');
