@@ -2,14 +2,21 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/Components/Common';
 import { templateIdOf } from '@/course';
+import { useAction } from '@/hooks/useAction';
 import { useOpened } from '@/hooks/useOpened';
+import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
 
 /** Offers the same template with other numbers, unless it has none to spare. */
 export function TryOneLikeIt({ questionId, onTry }) {
   const { t } = useTranslation();
-  const { opened: variantId, error } = useOpened(({ extras }) =>
-    extras.freshVariant(templateIdOf(questionId), questionId),
+  const { extras } = useServices();
+  const findVariant = () => extras.freshVariant(templateIdOf(questionId), questionId);
+  const { opened: variantId, error } = useOpened(findVariant);
+  // The search waits behind the answer's save, so a quick tap can get here first.
+  const trying = useAction(
+    () => variantId ?? findVariant(),
+    (id) => id && onTry(id),
   );
   if (variantId === null || error) return null;
 
@@ -18,7 +25,7 @@ export function TryOneLikeIt({ questionId, onTry }) {
       compact
       tone="plain"
       title={t('plan.review.tryOne')}
-      onPress={() => variantId && onTry(variantId)}
+      onPress={() => trying.run()}
       style={styles.button}
     />
   );
