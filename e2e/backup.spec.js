@@ -34,7 +34,7 @@ async function allRows(student) {
 
 const xpOf = async (student) => (await student.sql('SELECT xp FROM profile'))[0].xp;
 
-test('a second phone restores XP, streak, mistakes and lesson statuses', async ({
+test('acceptance 10: a second phone restores XP, streak, mistakes and lesson statuses', async ({
   student,
   secondPhone,
 }) => {
@@ -128,7 +128,7 @@ test('offline, the app says "Connect to back up" and uploads on reconnect', asyn
     .toEqual([{ revision: 2 }]);
 });
 
-test('deleting online shows Welcome and leaves no backup and no rows', async ({
+test('acceptance 11: deleting online shows Welcome and leaves no backup and no rows', async ({
   student,
   api,
   database,

@@ -1,5 +1,4 @@
-import { readFileSync } from 'node:fs';
-
+import { readLocale } from '../../dev/interface/readLocale.js';
 import { createTranslator } from '../../src/i18n/translator.js';
 import { optionsOnSide, rightResponse } from '../../src/rules/questionTypes.js';
 import { speakMath } from '../../src/typeset/speech.js';
@@ -10,7 +9,7 @@ import { Student, titles } from './Student.js';
 
 const MOST_TABS = 120;
 
-const phrases = JSON.parse(readFileSync('src/i18n/locales/en/math.json'));
+const phrases = readLocale('en').math;
 const { t } = createTranslator('en', { en: phrases });
 
 const spoken = (prose) =>

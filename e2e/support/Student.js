@@ -1,11 +1,10 @@
-import { readFileSync } from 'node:fs';
-
 import { expect } from '@playwright/test';
 
+import { readLocale } from '../../dev/interface/readLocale.js';
 import { course } from '../../test/support/builtCourse.js';
 import { enterResponse, rightResponse, shownQuestionId, wrongResponse } from './answering.js';
 
-export const titles = JSON.parse(readFileSync('src/i18n/locales/en/course.json'));
+export const titles = readLocale('en').course;
 
 /** Drives the app in one browser page, by the taps a student would make. */
 export class Student {

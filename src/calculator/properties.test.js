@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import messages from '../i18n/locales/en/calculator.json';
+import english from '../i18n/locales/en.json';
 import { typeset } from '../typeset/typeset.js';
 import { evaluate } from './evaluate.js';
 import { bind } from './expression/bind.js';
@@ -30,7 +30,7 @@ test('any text is drawn and typeset, or refused with a message', () => {
   check(3000, anyText, anyText, (...texts) => {
     const rows = readRows(texts);
     for (const { kind, code } of [evaluate(texts[0], { angle: 'deg' }), ...rows]) {
-      if (kind === 'error') expect(messages.errors).toHaveProperty(code);
+      if (kind === 'error') expect(english.calculator.errors).toHaveProperty(code);
     }
     for (const row of rows.filter(({ statement }) => statement)) {
       const { polylines, regions } = sampleRow(row, { window: HOME, values: { a: 2, f: 0 } });

@@ -1,4 +1,4 @@
-import en from './locales/en';
+import en from './locales/en.json';
 
 // The bundler needs each path written out. A file is evaluated only when its language is chosen.
 const LOADERS = {

@@ -5,8 +5,8 @@ import { colors } from '../../../src/theme/colors.js';
 import { IDENTITY_PROVIDER, SETTINGS } from '../common/tokens.js';
 
 // The app shows this same text, so the two cannot drift apart.
-const policyFile = new URL('../../../src/i18n/locales/en/privacy.json', import.meta.url);
-const policy = JSON.parse(await readFile(policyFile, 'utf8'));
+const stringsFile = new URL('../../../src/i18n/locales/en.json', import.meta.url);
+const { privacy: policy } = JSON.parse(await readFile(stringsFile, 'utf8'));
 
 @Controller()
 @ApiExcludeController()

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { loadTypesetter } from '@/Components/Math';
-import messages from '@/i18n/locales/en/calculator.json';
+import english from '@/i18n/locales/en.json';
 import { useCalculatorStore } from '@/stores/useCalculatorStore';
 
 import { CalculatorButton, CalculatorSheet, loadCalculator } from '.';
@@ -30,7 +30,7 @@ afterEach(() => jest.restoreAllMocks());
 test('every named key has words for a screen reader', () => {
   const keys = [SCIENTIFIC_PAGES, ROW_PAGES, NUMBER_PAGES].flatMap(Object.values).flat(2);
   const names = new Set(keys.map(({ name }) => name).filter(Boolean));
-  expect(names).toEqual(new Set(Object.keys(messages.keys)));
+  expect(names).toEqual(new Set(Object.keys(english.calculator.keys)));
 });
 
 test('the keys work out a mean, which can be shown as a fraction', () => {
@@ -46,7 +46,7 @@ test('the keys work out a mean, which can be shown as a fraction', () => {
 test('Enter on a bad entry names the problem and keeps the text', () => {
   show({ entry: '2)' });
   press('Enter');
-  expect(screen.getByRole('alert')).toHaveTextContent(messages.errors.extraBracket);
+  expect(screen.getByRole('alert')).toHaveTextContent(english.calculator.errors.extraBracket);
   expect(screen.getByLabelText('Calculation')).toHaveDisplayValue('2)');
 });
 
@@ -65,7 +65,7 @@ test('a lesson can load rows, a slider, a table and the angle mode', () => {
     angle: 'deg',
   });
   expect(screen.getByText('= 20')).toBeOnTheScreen();
-  expect(screen.getByText(messages.table.exact)).toBeOnTheScreen();
+  expect(screen.getByText(english.calculator.table.exact)).toBeOnTheScreen();
 });
 
 test('a fifth row is offered only once one of four is removed', () => {

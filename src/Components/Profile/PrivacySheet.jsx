@@ -3,7 +3,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, Sheet } from '@/Components/Common';
 import { useServices } from '@/hooks/useServices';
 import { useTranslation } from '@/i18n';
-import policy from '@/i18n/locales/en/privacy.json';
+import english from '@/i18n/locales/en.json';
 import { space } from '@/theme';
 
 export function PrivacySheet({ onClose }) {
@@ -15,7 +15,7 @@ export function PrivacySheet({ onClose }) {
       <Card tone="cream">
         <AppText>{t('privacy.summary')}</AppText>
       </Card>
-      {Object.keys(policy.sections).map((section) => (
+      {Object.keys(english.privacy.sections).map((section) => (
         <View key={section} style={styles.section}>
           <AppText role="heading" variant="title">
             {t(`privacy.sections.${section}.title`)}

@@ -29,7 +29,7 @@ function NextSteps({ sideAction, ...continueProps }) {
   const button = useRef(null);
 
   return (
-    <DoubleTapGuard onWake={() => button.current.focus()} style={styles.actions}>
+    <DoubleTapGuard onWake={() => button.current?.focus()} style={styles.actions}>
       {sideAction}
       <Button
         ref={button}
