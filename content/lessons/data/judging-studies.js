@@ -350,6 +350,8 @@ export const templates = [
     build(draw) {
       const trial = draw.pick(trials);
       const [{ claim, isSampled, isAssigned }, ...others] = draw.shuffle(designs);
+      // One random step and one that is not: the word "random" then tempts both ways.
+      draw.require(isSampled !== isAssigned);
       // The volunteers outnumber the random sample, since size is the tempting wrong clue.
       const who = isSampled ? trial.sampled(120) : trial.volunteered(400);
       const reach = isSampled
