@@ -18,3 +18,21 @@ export function countBrackets(bytes) {
   }
   return count;
 }
+
+/** Gives null as soon as the body, which arrives inflated, outgrows any real snapshot. */
+export async function readWithinLimits(body, onProgress) {
+  const reader = body.getReader();
+  const decoder = new TextDecoder();
+  const texts = [];
+  let bytes = 0;
+  let brackets = 0;
+  for (;;) {
+    const { done, value: chunk } = await reader.read();
+    if (done) return texts.join('');
+    onProgress();
+    bytes += chunk.length;
+    brackets += countBrackets(chunk);
+    if (bytes > MAX_INFLATED_MEGABYTES * MEGABYTE || brackets > MAX_BRACKETS) return null;
+    texts.push(decoder.decode(chunk, { stream: true }));
+  }
+}

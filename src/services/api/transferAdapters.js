@@ -1,11 +1,6 @@
 import axios, { AxiosError } from 'axios';
 
-import {
-  MAX_BRACKETS,
-  MAX_INFLATED_MEGABYTES,
-  MEGABYTE,
-  countBrackets,
-} from '@/rules/snapshotLimits';
+import { readWithinLimits } from '@/rules/snapshotLimits';
 
 /** Makes an axios adapter of `send(request, config)`, which gives `{ status, headers, data }`. */
 const adapterOf = (send) => async (config) => {
@@ -20,24 +15,6 @@ const adapterOf = (send) => async (config) => {
 /** The platform sends the outbox itself, so megabytes never cross the thread that handles taps. */
 export const outboxAdapter = (outbox) =>
   adapterOf((request, config) => outbox.put({ ...request, onProgress: config.onUploadProgress }));
-
-/** Gives null as soon as the body, which arrives inflated, outgrows any real snapshot. */
-async function readWithinLimits(body, onProgress) {
-  const reader = body.getReader();
-  const decoder = new TextDecoder();
-  const texts = [];
-  let bytes = 0;
-  let brackets = 0;
-  for (;;) {
-    const { done, value: chunk } = await reader.read();
-    if (done) return texts.join('');
-    onProgress();
-    bytes += chunk.length;
-    brackets += countBrackets(chunk);
-    if (bytes > MAX_INFLATED_MEGABYTES * MEGABYTE || brackets > MAX_BRACKETS) return null;
-    texts.push(decoder.decode(chunk, { stream: true }));
-  }
-}
 
 /** On phones axios's own adapters hold a whole body before its size can be checked. */
 export const limitedAdapter = (fetch) =>

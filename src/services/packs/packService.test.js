@@ -2,6 +2,7 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { asPack, smallPack } from '../../../test/support/smallPack';
 import { createTestPhone } from '../../../test/support/testPhone';
+import { claimingTenBytes } from '../../../test/support/zipBomb';
 
 let phone;
 let host;
@@ -122,14 +123,6 @@ test('removing the pack frees its file and keeps the shipped lessons', async () 
 const newerFormat = { 'course.zip': zipSync({ 'manifest.json': strToU8('{"format":99}') }) };
 const bomb = zipSync({ 'manifest.json': new Uint8Array(20_000_000) });
 
-/** The same, with a directory that claims it inflates to ten bytes. */
-function disguisedBomb() {
-  const bytes = Buffer.from(bomb);
-  const sizeField = bytes.lastIndexOf('PK\x01\x02') + 24;
-  bytes.writeUInt32LE(10, sizeField);
-  return new Uint8Array(bytes);
-}
-
 const activeTest = `INSERT INTO testSessions (id, kind, questionIds, startedAt, durationSec, status)
   VALUES ('t', 'miniTest', '[]', '2027-01-04T15:00:00Z', 720, 'active')`;
 
@@ -152,7 +145,11 @@ test.each([
   ],
   ['a compression bomb', 'tooLarge', () => (host.pack = asPack(bomb))],
   ['a bomb inside a section', 'tooLarge', () => publish({ 'course.zip': bomb })],
-  ['a bomb that hides its size', 'damaged', () => publish({ 'course.zip': disguisedBomb() })],
+  [
+    'a bomb that hides its size',
+    'damaged',
+    () => publish({ 'course.zip': claimingTenBytes(bomb) }),
+  ],
   ['low storage', 'lowStorage', () => (phone.platform.files.freeBytes = async () => 1000)],
   ['an active test', 'testActive', () => phone.rows(activeTest)],
 ])('an update that meets %s fails as %s and keeps the old pack', async (_case, code, arrange) => {
