@@ -17,8 +17,8 @@ import { RootNavigator } from './navigation/RootNavigator';
 preventAutoHideAsync();
 
 export function App({ platform }) {
-  const fontsReady = useBundledFonts();
   const { services, queryClient, error, retry } = useLaunch(platform);
+  const fontsReady = useBundledFonts();
   const ready = fontsReady && Boolean(services ?? error);
 
   useEffect(() => {

@@ -6,6 +6,7 @@ import { showDeviceLanguage } from '@/services/languageService';
 import { useCalculatorStore } from '@/stores/useCalculatorStore';
 
 import { profileQuery } from './useProfile';
+import { LESSON_HISTORY, storedQuery } from './useStored';
 
 // The data is on the device, so it needs no network and goes stale only when it is written.
 const defaultOptions = {
@@ -22,7 +23,9 @@ async function launch(platform) {
     queryClient.resetQueries({ queryKey: ['stored'], type: 'inactive' });
     useCalculatorStore.getState().reset();
   });
-  await queryClient.fetchQuery(profileQuery(services));
+  const profile = await queryClient.fetchQuery(profileQuery(services));
+  // With this at hand, Learn is drawn in one pass.
+  if (profile) await queryClient.prefetchQuery(storedQuery(services, ...LESSON_HISTORY));
   return { services, queryClient };
 }
 

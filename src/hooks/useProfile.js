@@ -1,11 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from './useServices';
+import { storedQuery } from './useStored';
 
-export const profileQuery = (services) => ({
-  queryKey: ['stored', 'profile'],
-  queryFn: services.profile.find,
-});
+export const profileQuery = (services) =>
+  storedQuery(services, 'profile', ({ profile }) => profile.find());
 
 /** The profile, which is null before Welcome. Pass `select` to redraw for one field only. */
 export function useProfile(select) {

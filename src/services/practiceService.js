@@ -32,12 +32,13 @@ export function createPracticeService({ db, platform, packs, ledger }) {
       ),
 
     async startDrill({ skillId, hardOnly }) {
-      const templates = packs.course().templates();
+      const { catalogue, hasLesson, templatesOf } = packs.course();
+      const lessons = catalogue.lessons.filter((lesson) => lesson.skillId === skillId);
       return {
         id: platform.newId(),
         skillId,
         hardOnly,
-        templates: templates.filter((template) => template.skillId === skillId),
+        templates: lessons.flatMap(({ id }) => (hasLesson(id) ? templatesOf(id) : [])),
         recentIds: await db.read((sql) => listRecentQuestionIds(sql, skillId)),
       };
     },
