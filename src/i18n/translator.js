@@ -10,7 +10,9 @@ const BYTES_PER_MB = 1000 * BYTES_PER_KB;
 const FORMAT_LOCALES = { ht: 'fr-HT' };
 
 function createI18n(language, stringsByLanguage) {
-  const i18n = new I18n(stringsByLanguage, { locale: language, missingBehavior: 'english' });
+  const i18n = new I18n({}, { locale: language, missingBehavior: 'english' });
+  // The constructor would copy every string.
+  i18n.translations = stringsByLanguage;
   for (const tag of [ENGLISH, language]) {
     const formOf = pluralRuleOf(tag);
     i18n.pluralization.register(tag, (_i18n, count) => [formOf(count), 'other']);

@@ -31,9 +31,8 @@ export async function openLanguageService({ db, platform, packs, backup }) {
   const inTurn = createQueue();
 
   async function show(tag) {
-    const strings = await loadStrings(tag);
+    showLanguage(tag, await loadStrings(tag));
     await packs.showIn(tag);
-    showLanguage(tag, strings);
   }
 
   const showProfileLanguage = (otherwise) =>

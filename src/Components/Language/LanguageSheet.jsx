@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { Fragment, useRef, useState } from 'react';
+import { Fragment, useCallback, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Notice, Sheet, TextField } from '@/Components/Common';
@@ -25,12 +25,20 @@ export function LanguageSheet({ offersPack, onClose }) {
   const choice = useMutation({
     mutationFn: (tag) => services.language.choose(tag),
     onMutate: Keyboard.dismiss,
-    onSuccess(_result, tag) {
-      if (!offersPack || services.packs.course().language === tag) onClose();
-      // The chosen language now leads the list, with the offer of its pack.
-      else scroller.current?.scrollTo({ y: 0, animated: false });
-    },
   });
+  const { mutate } = choice;
+  // Given to each call, this is dropped with the sheet, and cannot close one opened after it.
+  const choose = useCallback(
+    (tag) =>
+      mutate(tag, {
+        onSuccess() {
+          if (!offersPack || services.packs.course().language === tag) onClose();
+          // The chosen language now leads the list, with the offer of its pack.
+          else scroller.current?.scrollTo({ y: 0, animated: false });
+        },
+      }),
+    [mutate, offersPack, onClose, services],
+  );
 
   return (
     <Sheet tall scrollRef={scroller} title={t('language.title')} onClose={onClose}>
@@ -46,11 +54,11 @@ export function LanguageSheet({ offersPack, onClose }) {
       <View role="radiogroup" aria-label={t('language.title')} style={styles.list}>
         {matches.map((entry) => (
           <Fragment key={entry.tag}>
-            <LanguageRow {...entry} isChosen={isChosen(entry)} onChoose={choice.mutate} />
+            <LanguageRow {...entry} isChosen={isChosen(entry)} onChoose={choose} />
             {choice.error && entry.tag === choice.variables && (
               <Notice text={t('common.saveFailed')} />
             )}
-            {offersPack && isChosen(entry) && <PackOffer onDone={onClose} />}
+            {offersPack && isChosen(entry) && !choice.isPending && <PackOffer onDone={onClose} />}
           </Fragment>
         ))}
       </View>
