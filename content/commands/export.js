@@ -1,4 +1,4 @@
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
@@ -53,15 +53,8 @@ function variantsOf(templateId) {
   return conceptual.some(({ id }) => id === templateId) ? Infinity : variants;
 }
 
-function interfaceStrings(path) {
-  const file = new URL(`../../src/i18n/locales/${path}.json`, import.meta.url);
-  return existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : {};
-}
-
-const titles = {
-  ...interfaceStrings(`${SOURCE_LANGUAGE}/course`).lessons,
-  ...interfaceStrings(language).course?.lessons,
-};
+const localeFile = new URL(`../../src/i18n/locales/${language}.json`, import.meta.url);
+const titles = JSON.parse(readFileSync(localeFile)).course.lessons;
 const readable = readableCourse(course, { blind, titles, variantsOf, seed: sample && seed });
 
 // One record a line: short enough to read through, and easy to search.

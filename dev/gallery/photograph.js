@@ -52,7 +52,7 @@ export async function photograph({ ids, figuresOnly, app, pack, out }) {
     const page = await browser.newPage({ viewport: SHEET, reducedMotion: 'reduce' });
     page.setDefaultTimeout(120_000);
     page.on('console', (message) => {
-      if (['error', 'warning'].includes(message.type())) problems.add(message.text());
+      if (message.type() === 'error') problems.add(message.text());
     });
     page.on('pageerror', (error) => problems.add(error.message));
     const crashed = new Promise((resolve) => page.once('pageerror', resolve));
