@@ -13,10 +13,17 @@ function prepared(text, variant, { tag, direction }) {
 }
 
 /** The font follows the letters of the text, so English keeps ours in any interface. */
-export function AppText({ variant = 'body', color = colors.ink, centered, style, ...props }) {
+export function AppText({
+  variant = 'body',
+  color = colors.ink,
+  centered,
+  atEnd,
+  style,
+  ...props
+}) {
   const { direction, language } = useWriting();
   const text = typeof props.children === 'string' ? props.children : '';
-  const alignment = centered ? styles.centered : styles[direction];
+  const alignment = centered ? styles.centered : styles[atEnd ? `${direction}End` : direction];
 
   return (
     <Text
@@ -32,6 +39,8 @@ export function AppText({ variant = 'body', color = colors.ink, centered, style,
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
   ltr: { textAlign: 'left' },
+  ltrEnd: { textAlign: 'right' },
   // Phones swap left and right in a right-to-left layout, and have no 'start'.
   rtl: { textAlign: Platform.OS === 'web' ? 'right' : 'left' },
+  rtlEnd: { textAlign: Platform.OS === 'web' ? 'left' : 'right' },
 });

@@ -43,8 +43,8 @@ export function LessonStop({ stop, atEnd, onPress }) {
           </View>
         )}
       </View>
-      <View style={styles.words}>
-        <AppText variant="label" maxFontSizeMultiplier={mostTextScale.title}>
+      <View style={[styles.words, atEnd && styles.wordsAtEnd]}>
+        <AppText atEnd={atEnd} variant="label" maxFontSizeMultiplier={mostTextScale.title}>
           {words.title}
         </AppText>
         <View style={styles.status}>
@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.cream1,
   },
   words: { flexShrink: 1 },
+  wordsAtEnd: { alignItems: 'flex-end' },
   status: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });
