@@ -26,8 +26,6 @@ const FAULTS = [
 ];
 const LONGEST_WORTH_READING = 40;
 
-export const ENTRY_CODES = FAULTS.map(([code]) => code);
-
 function plainCharacter(character) {
   const point = character.codePointAt(0);
   const zero = ZEROS.find((start) => point >= start && point <= start + 9);
