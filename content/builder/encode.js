@@ -15,12 +15,15 @@ const messageId = remember((english) => sha256(english).slice(0, 10));
 export const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value, key)]));
 
+/** The reader regroups thousands within one part, so verbatim text is parted at its commas. */
+const partsOf = ({ kind, text }) => (kind === 'text' ? text.split(/(?=,\d{3})/) : [text]);
+
 /** Authored data as it is packed. The English of its messages is added to `strings`. */
 export function encode(data, strings) {
   function encodePart(part) {
     if (typeof part === 'string') return part;
     if (part instanceof Formula) return `\\(${part.tex}\\)`;
-    if (part instanceof Literal) return part.text;
+    if (part instanceof Literal) return partsOf(part).length > 1 ? walk(part) : part.text;
     if (part instanceof Prose) return { $prose: part.parts.map(encodePart) };
     const id = messageId(part.text);
     strings[id] = part.text;
@@ -28,7 +31,7 @@ export function encode(data, strings) {
   }
 
   function walk(node) {
-    if (node instanceof Literal) return { $prose: [node.text] };
+    if (node instanceof Literal) return { $prose: partsOf(node) };
     if (isPrintable(node)) return encodePart(node);
     if (isNumeric(node) && Number.isFinite(Number(node))) return clean(Number(node));
     if (isNumeric(node) || typeof node === 'function')

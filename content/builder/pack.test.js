@@ -10,7 +10,7 @@ import {
   openStarter,
 } from '../../src/course/openPack.js';
 import { rightResponse } from '../../src/rules/questionTypes.js';
-import { gridIn, math, money, slip, t } from '../kit/index.js';
+import { gridIn, math, money, slip, t, verbatim } from '../kit/index.js';
 import * as source from '../lessons/algebra/signed-numbers.js';
 import { compareAnswers } from './compare.js';
 import { draftLesson, findLessons, loadLessons } from './lessons.js';
@@ -106,6 +106,12 @@ test('a translation keeps ids, groups with thin spaces, and falls back to Englis
   assert.deepEqual(german.hints, ['Start from 1\u202f500.']);
   assert.equal(german.english.prompt, 'Pay $1,200 for \\(2{,}500x\\).');
   assert.equal(german.id, onlyQuestion(prompt).id);
+});
+
+test('something to type keeps its comma in every language', () => {
+  const prompt = t`Type ${verbatim('1,870')} for ${money(1870)}.`;
+  const german = onlyQuestion(prompt, { language: 'de', translations: new Map() });
+  assert.equal(german.prompt, 'Type 1,870 for $1\u202f870.');
 });
 
 test('an id changes with the mathematics and not with the words', () => {
