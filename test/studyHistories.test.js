@@ -1,5 +1,5 @@
 /** @jest-environment ./test/support/zoneEnvironment.cjs */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { answerInDrill, answerTo } from './support/studying';
 import { createStudentPhone } from './support/testPhone';

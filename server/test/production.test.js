@@ -90,7 +90,7 @@ describe('the production entry', () => {
     const signInBody = paths['/auth/google'].post.requestBody.content['application/json'];
     assert.deepEqual(signInBody.schema.required, ['idToken']);
     const namesOf = ({ parameters }) => parameters.map(({ name }) => name);
-    assert.deepEqual(namesOf(paths['/snapshot'].put), ['baseRevision', 'uploadId']);
+    assert.deepEqual(namesOf(paths['/snapshot'].put), ['baseRevision', 'uploadId', 'progress']);
     assert.deepEqual(namesOf(paths['/packs/{language}/latest'].get), ['language']);
   });
 

@@ -1,9 +1,9 @@
-import axios from 'axios';
+import { create } from 'axios';
 
 export const CALL_TIMEOUT_MS = 15_000;
 
 export function createApiClient({ apiUrl, appVersion, fetch }) {
-  return axios.create({
+  return create({
     baseURL: apiUrl,
     timeout: CALL_TIMEOUT_MS,
     headers: { 'X-App-Version': appVersion },
