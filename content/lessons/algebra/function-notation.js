@@ -18,12 +18,7 @@ import {
   t,
   valueOf,
 } from '../../kit/index.js';
-import {
-  areWhole,
-  gatherSteps,
-  repeatsAdding,
-  undoSteps,
-} from '../shared/linearEquationSteps.js';
+import { areWhole, gatherSteps, repeatsAdding, undoSteps } from '../shared/linearEquationSteps.js';
 import { graphThrough, lineThrough, tableOfValues } from '../shared/linearFunctions.js';
 
 export const needs = ['multi-step-equations', 'coordinate-plane'];

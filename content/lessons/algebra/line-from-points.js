@@ -18,12 +18,7 @@ import {
   terms,
   valueOf,
 } from '../../kit/index.js';
-import {
-  areWhole,
-  gatherSteps,
-  repeatsAdding,
-  undoSteps,
-} from '../shared/linearEquationSteps.js';
+import { areWhole, gatherSteps, repeatsAdding, undoSteps } from '../shared/linearEquationSteps.js';
 import {
   dividesRunByRise,
   fillInForm,
