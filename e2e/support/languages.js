@@ -1,6 +1,7 @@
 import { readLocale } from '../../dev/interface/readLocale.js';
 import { LEFT_TO_RIGHT_RUN, directionOfText } from '../../src/i18n/bidi.js';
 import { createTranslator } from '../../src/i18n/translator.js';
+import { dismiss } from './dismiss.js';
 
 /** The app's own `t` for a language, to find controls by their translated names. */
 export const wordsIn = (tag) =>
@@ -18,14 +19,9 @@ export async function pickLanguage(page, tag) {
   await page.locator(`#root [lang="${tag}"]`).first().waitFor();
 }
 
-export async function closeSheet(page) {
-  await page.keyboard.press('Escape');
-  await sheetClosed(page);
-}
-
 export async function switchLanguage(page, tag) {
   await pickLanguage(page, tag);
-  await closeSheet(page);
+  await dismiss(page);
 }
 
 /** Switches, and takes the offer of the language's pack. */

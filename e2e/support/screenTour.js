@@ -1,4 +1,5 @@
-import { closeSheet, pickLanguage, wordsIn } from './languages.js';
+import { dismiss } from './dismiss.js';
+import { pickLanguage, wordsIn } from './languages.js';
 import { answerQuestions, startTest, submitTest } from './testTaking.js';
 
 const LESSON = 'slope';
@@ -32,7 +33,7 @@ export async function tourIn(student, tag, look) {
 
   await pickLanguage(page, tag);
   await look('languages');
-  await closeSheet(page);
+  await dismiss(page);
 
   await visit('Learn', tab('Learn'));
   await visit('unit', cards('course.units.data').last());

@@ -1,3 +1,4 @@
+import { dismiss } from '../dismiss.js';
 import { expect } from '@playwright/test';
 
 import { FAILED_REQUEST } from '../fixtures.js';
@@ -30,7 +31,7 @@ export async function firstRun(student, see, { api }) {
   await student.tap('Later');
   await student.openLesson('slope');
   await see('download offer');
-  await student.page.keyboard.press('Escape');
+  await dismiss(student.page);
   await see('unit');
   await student.tap('Back');
   await seeTabs(student, see, 'empty');

@@ -1,8 +1,7 @@
-import { expect } from '@playwright/test';
+import { dismiss } from '../dismiss.js';
 
 export async function seeOverlay(student, see, name) {
   await student.card(name).click();
   await see(name);
-  await student.page.keyboard.press('Escape');
-  await expect(student.page.getByRole('dialog')).toBeHidden();
+  await dismiss(student.page);
 }
