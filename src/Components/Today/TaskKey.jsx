@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, IconTile, Key } from '@/Components/Common';
+import { useLargeText } from '@/hooks/useRoom';
 import { useTranslation } from '@/i18n';
 import { colors, lips, space } from '@/theme';
 
@@ -11,17 +12,18 @@ export function TaskKey({ task, action, leads, style }) {
   const { t } = useTranslation();
   const { icon, title, reason, open } = useTasks()(task);
   const time = t('common.minutes', { minutes: task.minutes });
+  const layout = useLargeText() ? stacked : beside;
   const keyProps = {
     testID: `task:${task.kind}`,
     label: t('plan.today.taskLabel', { action, title, time, reason }),
     onPress: open,
     style,
-    faceStyle: styles.face,
+    faceStyle: [styles.face, layout.face],
   };
 
   return leads ? (
     <Key tone="rust" {...keyProps}>
-      <View style={styles.words}>
+      <View style={layout.words}>
         <AppText variant="eyebrow" color={colors.rustTint}>
           {action}
         </AppText>
@@ -32,7 +34,7 @@ export function TaskKey({ task, action, leads, style }) {
           {reason}
         </AppText>
       </View>
-      <View style={styles.side}>
+      <View style={layout.side}>
         <IconTile round icon="play" size={40} />
         <AppText variant="captionBold" color={colors.white}>
           {time}
@@ -41,7 +43,7 @@ export function TaskKey({ task, action, leads, style }) {
     </Key>
   ) : (
     <Key lip={lips.small} {...keyProps}>
-      <View style={styles.words}>
+      <View style={layout.words}>
         <AppText variant="supportBold">
           {task.isExtra ? t('learn.continueLabel', { action, title }) : title}
         </AppText>
@@ -49,7 +51,7 @@ export function TaskKey({ task, action, leads, style }) {
           {reason}
         </AppText>
       </View>
-      <View style={styles.side}>
+      <View style={layout.side}>
         <Icon name={icon} size={18} color={colors.rust} />
         <AppText variant="captionBold" color={colors.softInk}>
           {time}
@@ -60,13 +62,16 @@ export function TaskKey({ task, action, leads, style }) {
 }
 
 const styles = StyleSheet.create({
-  face: {
-    flexDirection: 'row',
-    gap: space.xs,
-    paddingStart: space.md,
-    paddingEnd: space.sm,
-    paddingVertical: 6,
-  },
+  face: { gap: space.xs, paddingStart: space.md, paddingEnd: space.sm, paddingVertical: 6 },
+});
+
+const beside = StyleSheet.create({
+  face: { flexDirection: 'row' },
   words: { flex: 1 },
   side: { minWidth: 44, alignItems: 'center', gap: 2 },
+});
+
+const stacked = StyleSheet.create({
+  face: { alignItems: 'stretch' },
+  side: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });
